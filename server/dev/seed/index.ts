@@ -1,0 +1,13 @@
+import type { Clock } from '../../src/adapters/clock.js';
+import type { Services } from '../../src/services.js';
+import { SEED_ACCOUNTS, seedAccounts } from './accounts.js';
+import { seedProviders } from './providers.js';
+
+/** Adds the test logins and their data, unless the database already has them. */
+export async function seedDatabase(services: Services, clock: Clock): Promise<void> {
+  if (services.users.findUserByPhone(SEED_ACCOUNTS.agent.phone)) {
+    return;
+  }
+  seedAccounts(services, clock);
+  seedProviders(services);
+}

@@ -1,0 +1,55 @@
+import { createSession } from 'better-sse';
+import { Router } from 'express';
+
+import type { Clock } from '../../adapters/clock.js';
+import type { ApiResponse } from '../../http/operation.js';
+import type { Schemas } from '../../models.js';
+import type { Services } from '../../services.js';
+
+const HEARTBEAT_INTERVAL_MS = 5000;
+
+export function createEventRoutes(
+  { events, sessions }: Services,
+  clock: Clock,
+  shutdownSignal: AbortSignal,
+): Router {
+  const router = Router();
+  const openResponses = new Set<ApiResponse<'streamEvents'>>();
+
+  // An open stream would block server.close().
+  shutdownSignal.addEventListener('abort', () => {
+    openResponses.forEach((response) => response.destroy());
+  });
+
+  router.get('/events', async (request, response: ApiResponse<'streamEvents'>) => {
+    const { user, tokenHash } = response.locals;
+    const stream = await createSession(request, response, { keepAlive: null });
+    if (response.destroyed) {
+      return;
+    }
+
+    function sendEvent(event: Schemas['ServerEvent']): void {
+      if (stream.isConnected && sessions.isSessionValid(tokenHash)) {
+        stream.push(event);
+      } else {
+        response.destroy();
+      }
+    }
+
+    function sendHeartbeat(): void {
+      sendEvent({ type: 'heartbeat', serverTime: clock.now().toISOString() });
+    }
+
+    const unsubscribe = events.subscribeUser(user, sendEvent);
+    const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    openResponses.add(response);
+    response.once('close', () => {
+      unsubscribe();
+      clearInterval(heartbeatTimer);
+      openResponses.delete(response);
+    });
+    sendHeartbeat();
+  });
+
+  return router;
+}

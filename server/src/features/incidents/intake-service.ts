@@ -1,0 +1,131 @@
+import { addMilliseconds } from 'date-fns';
+
+import type { Clock } from '../../adapters/clock.js';
+import { ApiError } from '../../http/problem.js';
+import type { Schemas, User } from '../../models.js';
+import type { PlanService } from '../plans/service.js';
+import type { UserRepository } from '../users/repository.js';
+import { parseFallbackSms } from './fallback-sms.js';
+import type { IncidentRecord, IncidentRepository, TimelineEntry } from './repository.js';
+import { MAX_COUNTDOWN_MS, mergeUpload, openIncident, toServerTime } from './upload-merge.js';
+import type { CommitChanges, IncidentChange } from './writer.js';
+
+type Upload = Schemas['IncidentUpload'];
+
+/** Takes incidents from phones, by upload or SMS, as far as the agents' queue. */
+export interface IntakeService {
+  receiveUpload(user: User, id: string, upload: Upload): IncidentRecord;
+  receiveSms(body: string): void;
+  /** Opens each pending incident whose countdown has ended. */
+  openDueIncidents(): void;
+}
+
+interface IntakeDependencies {
+  clock: Clock;
+  incidents: IncidentRepository;
+  users: UserRepository;
+  plans: PlanService;
+  commitChanges: CommitChanges;
+}
+
+const INITIAL_FIELDS = {
+  status: 'pending',
+  outcome: null,
+  userResponse: null,
+  receivedBySms: false,
+  lat: null,
+  lng: null,
+  accuracyM: null,
+  locatedAt: null,
+  headingDeg: null,
+  address: null,
+  speedBeforeKmh: null,
+  peakG: null,
+  impactRule: null,
+  agentId: null,
+  agentName: null,
+  callStatus: 'none',
+  unansweredCallCount: 0,
+  providerName: null,
+  dispatchNotes: null,
+  openedAt: null,
+  closedAt: null,
+} as const;
+
+function describeChange(previous: IncidentRecord, incident: IncidentRecord): IncidentChange {
+  const timelineEntries: TimelineEntry[] = [];
+  if (incident.receivedBySms !== previous.receivedBySms) {
+    timelineEntries.push({ type: 'smsReceived' });
+  }
+  if (incident.userResponse !== previous.userResponse) {
+    const isOk = incident.userResponse === 'ok';
+    timelineEntries.push({ type: isOk ? 'userRespondedOk' : 'userRequestedHelp' });
+  }
+  if (incident.openedAt !== previous.openedAt) {
+    timelineEntries.push({ type: 'opened' });
+  }
+  return { incident, timelineEntries };
+}
+
+export function createIntakeService(dependencies: IntakeDependencies): IntakeService {
+  const { clock, incidents, users, plans, commitChanges } = dependencies;
+
+  function buildIncident(user: User, id: string, upload: Upload, now: Date): IncidentRecord {
+    const occurredAt = toServerTime(upload.occurredAt, upload, now);
+    const entitlement = [now, occurredAt]
+      .map((time) => plans.getEntitlement(user.id, time))
+      .find(({ active }) => active);
+    return {
+      ...INITIAL_FIELDS,
+      id,
+      userId: user.id,
+      userName: user.fullName,
+      userPhone: user.phone,
+      type: upload.type,
+      planId: entitlement?.planId ?? null,
+      occurredAt: occurredAt.toISOString(),
+      createdAt: now.toISOString(),
+      countdownEndsAt: addMilliseconds(now, MAX_COUNTDOWN_MS).toISOString(),
+    };
+  }
+
+  function findOrBuildIncident(user: User, id: string, upload: Upload, now: Date): IncidentRecord {
+    const incident = incidents.findIncident(id) ?? buildIncident(user, id, upload, now);
+    if (incident.userId !== user.id) {
+      throw new ApiError(403, 'forbidden', `Incident ${id} belongs to another user`);
+    }
+    return incident;
+  }
+
+  return {
+    receiveUpload(user, id, upload) {
+      const now = clock.now();
+      const previous = findOrBuildIncident(user, id, upload, now);
+      const incident = mergeUpload(previous, upload, now);
+      commitChanges(describeChange(previous, incident));
+      return incident;
+    },
+    receiveSms(body) {
+      const now = clock.now();
+      const sms = parseFallbackSms(body, now);
+      // The sender's number is not used: it may be a second SIM, or forged.
+      const user = sms && users.findUserBySmsToken(sms.smsToken);
+      if (!sms || !user) {
+        const detail = 'body must contain an incident id and a known SMS token';
+        throw new ApiError(422, 'unrecognizedSms', detail);
+      }
+      const previous = findOrBuildIncident(user, sms.incidentId, sms.upload, now);
+      const incident = { ...mergeUpload(previous, sms.upload, now), receivedBySms: true };
+      commitChanges(describeChange(previous, incident));
+    },
+    openDueIncidents() {
+      const now = clock.now();
+      const changes = incidents
+        .listDueIncidents(now)
+        .map((incident) => describeChange(incident, openIncident(incident, now)));
+      if (changes.length > 0) {
+        commitChanges(...changes);
+      }
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import type { Schemas } from '../../models.js';
+
+export const PLAN_CATALOGUE: Record<Schemas['PlanId'], Schemas['Plan']> = {
+  individual: {
+    id: 'individual',
+    monthlyPriceCents: 4900,
+    benefits: ['emergencyAssistance', 'medicalId', 'claims'],
+  },
+  family: {
+    id: 'family',
+    monthlyPriceCents: 12_900,
+    benefits: ['emergencyAssistance', 'medicalId', 'claims', 'familyCover'],
+  },
+};

@@ -1,0 +1,58 @@
+import type { Dependencies } from './dependencies.js';
+import { type CodeService, createCodeService } from './features/auth/code-service.js';
+import { createSessionService, type SessionService } from './features/auth/session-service.js';
+import { createEventService, type EventService } from './features/events/service.js';
+import {
+  createHandlingService,
+  type HandlingService,
+} from './features/incidents/handling-service.js';
+import { createIntakeService, type IntakeService } from './features/incidents/intake-service.js';
+import {
+  createIncidentRepository,
+  type IncidentRepository,
+} from './features/incidents/repository.js';
+import { createIncidentWriter } from './features/incidents/writer.js';
+import { createPlanService, type PlanService } from './features/plans/service.js';
+import {
+  createProviderRepository,
+  type ProviderRepository,
+} from './features/providers/repository.js';
+import { createTripRepository, type TripRepository } from './features/trips/repository.js';
+import { createUserRepository, type UserRepository } from './features/users/repository.js';
+
+/** What routes call. A feature with no rules exposes its repository directly. */
+export interface Services {
+  users: UserRepository;
+  codes: CodeService;
+  sessions: SessionService;
+  events: EventService;
+  plans: PlanService;
+  providers: ProviderRepository;
+  incidents: IncidentRepository;
+  intake: IntakeService;
+  handling: HandlingService;
+  trips: TripRepository;
+}
+
+export function createServices(dependencies: Dependencies): Services {
+  const { database, clock } = dependencies;
+  const users = createUserRepository(dependencies);
+  const events = createEventService();
+  const plans = createPlanService(dependencies, events);
+  const providers = createProviderRepository(database);
+  const incidents = createIncidentRepository(database);
+  const commitChanges = createIncidentWriter(dependencies, incidents, events);
+
+  return {
+    users,
+    codes: createCodeService(dependencies),
+    sessions: createSessionService(dependencies, users),
+    events,
+    plans,
+    providers,
+    incidents,
+    intake: createIntakeService({ clock, incidents, users, plans, commitChanges }),
+    handling: createHandlingService({ clock, incidents, providers, commitChanges }),
+    trips: createTripRepository(database),
+  };
+}
