@@ -1,0 +1,19 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+
+/** The Metro configuration of both Expo project roots: the repository's and dev/. */
+module.exports = function createMetroConfig(projectRoot) {
+  return withNativeWind(
+    { ...getDefaultConfig(projectRoot), watchFolders: [ROOT_DIRECTORY] },
+    {
+      input: path.join(ROOT_DIRECTORY, 'global.css'),
+      configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.ts'),
+      inlineRem: 16,
+      disableTypeScriptGeneration: true,
+    },
+  );
+};
