@@ -1,0 +1,42 @@
+import type { AppConfig } from '@/lib/app-config';
+
+import type { Battery } from './battery';
+import type { Clock } from './clock';
+import type { Dialer } from './dialer';
+import type { Fetch } from './http';
+import type { KeyValueStorage } from './key-value-storage';
+import type { Lifecycle } from './lifecycle';
+import type { Network } from './network';
+import type { Notifier } from './notifier';
+import type { Permissions } from './permissions';
+import type { PositionSource } from './position-source';
+import type { SensorSource } from './sensor-source';
+import type { SmsSender } from './sms-sender';
+import type { SoundPlayer } from './sound-player';
+import type { TokenStorage } from './token-storage';
+
+/** What only a driver's phone needs. */
+export interface PhoneAdapters {
+  sensorSource: SensorSource;
+  permissions: Permissions;
+  battery: Battery;
+  positionSource: PositionSource;
+  notifier: Notifier;
+  smsSender: SmsSender;
+  generateId(): string;
+}
+
+/** What an entry point passes to createServices. */
+export interface Adapters {
+  config: AppConfig;
+  clock: Clock;
+  fetch: Fetch;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  lifecycle: Lifecycle;
+  network: Network;
+  dialer: Dialer;
+  soundPlayer: SoundPlayer;
+  /** Null in the web console. */
+  phone: PhoneAdapters | null;
+}

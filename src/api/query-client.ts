@@ -1,0 +1,14 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With the default networkMode, an offline request would pause instead of failing visibly.
+      // There are no retries: the event stream invalidates every query when it reconnects.
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

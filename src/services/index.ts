@@ -1,0 +1,70 @@
+import type { Adapters, PhoneAdapters } from '@/adapters';
+import { createApiClient } from '@/api/client';
+import { createQueryClient } from '@/api/query-client';
+import { createTransport } from '@/api/transport';
+import { createI18n } from '@/lib/i18n';
+import { combineSubscriptions } from '@/lib/subscription';
+import { createStores } from '@/stores';
+
+import type { RunningService, ServiceContext } from './context';
+import { createDeliveryService, type DeliveryService } from './delivery/delivery-service';
+import { createDetectionService, type DetectionService } from './detection/detection-service';
+import { createDeviceService, type DeviceService } from './device';
+import { startServerEvents } from './server-events';
+import { createSessionService, type SessionService } from './session';
+import { startTripUpload } from './trip-upload';
+
+export interface PhoneServices extends PhoneAdapters, RunningService {
+  device: DeviceService;
+  delivery: DeliveryService;
+  detection: DetectionService;
+}
+
+export interface Services extends ServiceContext, RunningService {
+  session: SessionService;
+  /** Null in the web console. */
+  phone: PhoneServices | null;
+}
+
+function createPhoneServices(
+  serviceContext: ServiceContext,
+  adapters: PhoneAdapters,
+): PhoneServices {
+  const context = { ...serviceContext, ...adapters };
+  const delivery = createDeliveryService(context);
+  const detection = createDetectionService(context, delivery);
+  const device = createDeviceService(context);
+  const stop = combineSubscriptions(
+    delivery.stop,
+    detection.stop,
+    device.stop,
+    startTripUpload(context),
+  );
+  return { ...adapters, device, delivery, detection, stop };
+}
+
+/** Creates and starts everything that outlives a screen. An entry point calls it once. */
+export function createServices({ phone: phoneAdapters, ...adapters }: Adapters): Services {
+  const transport = createTransport({
+    baseUrl: adapters.config.apiUrl,
+    fetch: adapters.fetch,
+    tokenStorage: adapters.tokenStorage,
+    onUnauthenticated: () => session.handleUnauthenticated(),
+  });
+  const context: ServiceContext = {
+    ...adapters,
+    transport,
+    api: createApiClient(transport),
+    stores: createStores(adapters.storage),
+    queryClient: createQueryClient(),
+    i18n: createI18n(),
+  };
+  const session = createSessionService(context);
+  const phone = phoneAdapters && createPhoneServices(context, phoneAdapters);
+  const stop = combineSubscriptions(startServerEvents(context, session), () => phone?.stop());
+
+  // A launch in the background opens no event stream, and may be the first since a renewal.
+  void session.refreshAccount();
+
+  return { ...context, session, phone, stop };
+}

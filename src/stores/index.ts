@@ -1,0 +1,50 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/adapters/key-value-storage';
+
+import { type ConnectionState, createConnectionStore } from './connection';
+import { createDetectionStore, type DetectionState } from './detection';
+import { createDeviceStore, type DeviceState } from './device';
+import { resetStore } from './persisted-store';
+import { createSessionStore, type SessionState } from './session';
+import { createSettingsStore, type SettingsState } from './settings';
+import {
+  type ActiveTripState,
+  createActiveTripStore,
+  createPendingTripsStore,
+  type PendingTripsState,
+} from './trips';
+import { createUploadQueueStore, type UploadQueueStore } from './upload-queue';
+
+export interface Stores {
+  session: StoreApi<SessionState>;
+  settings: StoreApi<SettingsState>;
+  connection: StoreApi<ConnectionState>;
+  device: StoreApi<DeviceState>;
+  detection: StoreApi<DetectionState>;
+  activeTrip: StoreApi<ActiveTripState>;
+  pendingTrips: StoreApi<PendingTripsState>;
+  uploadQueue: UploadQueueStore;
+}
+
+export function createStores(storage: KeyValueStorage): Stores {
+  return {
+    session: createSessionStore(storage),
+    settings: createSettingsStore(storage),
+    connection: createConnectionStore(),
+    device: createDeviceStore(),
+    detection: createDetectionStore(),
+    activeTrip: createActiveTripStore(storage),
+    pendingTrips: createPendingTripsStore(storage),
+    uploadQueue: createUploadQueueStore(storage),
+  };
+}
+
+/** Resets what belongs to the signed-in user, except the upload queue. */
+export function resetUserStores(stores: Stores): void {
+  // The session goes first: that stops detection, which moves its trip to pendingTrips.
+  resetStore(stores.session);
+  resetStore(stores.settings);
+  resetStore(stores.activeTrip);
+  resetStore(stores.pendingTrips);
+}
