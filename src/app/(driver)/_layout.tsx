@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useIncidentNavigation } from '@/hooks/use-incident-navigation';
+
+// Also exported here, so that the crash alert in the root layout survives a failed screen.
+export { ErrorBoundary } from '@/components/common/error-boundary';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function DriverLayout(): ReactNode {
+  useIncidentNavigation();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,1 @@
+export { IncidentQueue as default } from '@/components/console/incident-queue';

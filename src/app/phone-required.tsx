@@ -1,0 +1,1 @@
+export { PhoneRequiredScreen as default } from '@/components/auth/phone-required-screen';
