@@ -1,0 +1,12 @@
+import 'tsx/cjs';
+
+import { createExpoConfig } from '../scripts/create-expo-config';
+
+export default {
+  ...createExpoConfig(__dirname, {
+    name: 'Siyeza Dev',
+    scheme: 'siyeza-dev',
+    applicationId: 'za.co.siyeza.app.dev',
+  }),
+  extra: { serverPort: process.env.PORT ?? 3000 },
+};

@@ -1,0 +1,43 @@
+import { registerRootComponent } from 'expo';
+import { fetch } from 'expo/fetch';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { createBrowserTokenStorage } from '@/adapters/browser-token-storage';
+import { createMmkvStorage } from '@/adapters/key-value-storage';
+import { createSoundPlayer } from '@/adapters/sound-player';
+import { createSecureTokenStorage } from '@/adapters/token-storage';
+import { Root } from '@/root';
+import { createServices } from '@/services';
+
+import { createDevServer } from './dev-server';
+import { createSimulatedAdapters, createSimulatedPhoneAdapters } from './fakes';
+import { createSimulator } from './simulator/simulator';
+import { SimulatorPanel } from './simulator/simulator-panel';
+
+// With sessionStorage, each browser tab is its own device.
+const isBrowser = Platform.OS === 'web';
+const storage = isBrowser ? sessionStorage : createMmkvStorage();
+const tokenStorage = isBrowser ? createBrowserTokenStorage(storage) : createSecureTokenStorage();
+
+// Each browser test starts its own server and stores the address as devServerUrl.
+const devServer = createDevServer(tokenStorage, storage.getItem('devServerUrl') ?? undefined);
+const simulator = createSimulator(storage);
+
+const services = createServices({
+  ...createSimulatedAdapters(simulator, fetch),
+  config: { apiUrl: devServer.url, fallbackNumber: '+27825550911' },
+  storage,
+  tokenStorage,
+  soundPlayer: createSoundPlayer(),
+  phone: {
+    ...createSimulatedPhoneAdapters(simulator, devServer.deliverSms),
+    generateId: randomUUID,
+  },
+});
+
+registerRootComponent(() => (
+  <Root services={services}>
+    <SimulatorPanel simulator={simulator} devServer={devServer} />
+  </Root>
+));
