@@ -1,0 +1,21 @@
+// The UI libraries' own mocks for their native parts. Our code gets fakes through createServices.
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date('2027-01-08T12:00:00Z'),
+    // Node reads a Request or Response body through these.
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
