@@ -1,13 +1,24 @@
 import 'tsx/cjs';
 
+import { z } from 'zod';
+
 import { createExpoConfig } from './scripts/create-expo-config';
 import { readAppConfig } from './src/lib/app-config';
 
 // Stops a build that lacks the API address or the fallback number.
 readAppConfig();
 
+const buildEnvironment = z
+  .object({
+    BUILD_NUMBER: z.coerce.number().int().positive().optional(),
+    GOOGLE_SERVICES_FILE: z.string().optional(),
+  })
+  .parse(process.env);
+
 export default createExpoConfig(__dirname, {
   name: 'Siyeza',
   scheme: 'siyeza',
   applicationId: 'za.co.siyeza.app',
+  buildNumber: buildEnvironment.BUILD_NUMBER,
+  googleServicesFile: buildEnvironment.GOOGLE_SERVICES_FILE,
 });

@@ -4,21 +4,31 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 import { PALETTES } from '../src/lib/theme';
+import {
+  ANDROID_PERMISSIONS,
+  BLOCKED_ANDROID_PERMISSIONS,
+  IOS_ENTITLEMENTS,
+  PERMISSION_PLUGINS,
+  withBackgroundModes,
+} from './native-permissions';
 
 interface AppIdentity {
   name: string;
   scheme: string;
   applicationId: string;
+  buildNumber?: number;
+  /** Path of the file without which Android issues no push token. */
+  googleServicesFile?: string;
 }
 
 /** The Expo configuration of both project roots: the repository's and dev/. */
 export function createExpoConfig(projectRoot: string, identity: AppIdentity): ExpoConfig {
-  const { name, scheme, applicationId } = identity;
+  const { name, scheme, applicationId, buildNumber = 1, googleServicesFile } = identity;
   const getAssetPath = (fileName: string): string =>
     `./${path.relative(projectRoot, path.join(__dirname, '..', 'assets', fileName))}`;
   const backgroundColor = PALETTES.light.brand;
 
-  return {
+  return withBackgroundModes({
     name,
     scheme,
     slug: 'siyeza',
@@ -26,10 +36,20 @@ export function createExpoConfig(projectRoot: string, identity: AppIdentity): Ex
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: applicationId, supportsTablet: true },
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber: String(buildNumber),
+      supportsTablet: true,
+      entitlements: IOS_ENTITLEMENTS,
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: applicationId,
+      versionCode: buildNumber,
+      googleServicesFile,
       allowBackup: false,
+      permissions: ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         monochromeImage: getAssetPath('adaptive-icon.png'),
@@ -39,10 +59,21 @@ export function createExpoConfig(projectRoot: string, identity: AppIdentity): Ex
     web: { output: 'single', lang: 'en-ZA', favicon: getAssetPath('favicon.png') },
     plugins: [
       'expo-router',
+      'expo-font',
+      '@react-native-community/datetimepicker',
       [
         'expo-splash-screen',
         { image: getAssetPath('splash-icon.png'), imageWidth: 160, backgroundColor },
       ],
+      [
+        'expo-notifications',
+        {
+          icon: getAssetPath('notification-icon.png'),
+          color: PALETTES.light.primary,
+          sounds: [getAssetPath('sounds/alarm.wav')],
+        },
+      ],
+      ...PERMISSION_PLUGINS,
     ],
-  };
+  });
 }
