@@ -15,7 +15,7 @@ const buildEnvironment = z
   })
   .parse(process.env);
 
-export default createExpoConfig(__dirname, {
+export default createExpoConfig({
   name: 'Siyeza',
   scheme: 'siyeza',
   applicationId: 'za.co.siyeza.app',

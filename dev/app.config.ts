@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import { createExpoConfig } from '../scripts/create-expo-config';
 
 export default {
-  ...createExpoConfig(__dirname, {
+  ...createExpoConfig({
     name: 'Siyeza Dev',
     scheme: 'siyeza-dev',
     applicationId: 'za.co.siyeza.app.dev',

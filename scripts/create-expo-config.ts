@@ -21,11 +21,14 @@ interface AppIdentity {
   googleServicesFile?: string;
 }
 
+// Absolute, because Expo resolves an image's path against the working directory.
+function getAssetPath(fileName: string): string {
+  return path.join(__dirname, '..', 'assets', fileName);
+}
+
 /** The Expo configuration of both project roots: the repository's and dev/. */
-export function createExpoConfig(projectRoot: string, identity: AppIdentity): ExpoConfig {
+export function createExpoConfig(identity: AppIdentity): ExpoConfig {
   const { name, scheme, applicationId, buildNumber = 1, googleServicesFile } = identity;
-  const getAssetPath = (fileName: string): string =>
-    `./${path.relative(projectRoot, path.join(__dirname, '..', 'assets', fileName))}`;
   const backgroundColor = PALETTES.light.brand;
 
   return withBackgroundModes({

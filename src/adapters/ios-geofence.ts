@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { LocationFix } from '@/lib/detection/types';
-import { computeDistanceM, type Coordinates } from '@/lib/geo';
+import { computeDistanceM } from '@/lib/geo';
 
 const TASK_NAME = 'geofence';
 /** iOS reports an exit from a smaller region unreliably. */
@@ -14,29 +14,41 @@ export interface Geofence {
   removeRegion(): Promise<void>;
 }
 
+function computeRadiusM({ accuracyM }: LocationFix): number {
+  return Math.max(accuracyM ?? 0, MIN_RADIUS_M);
+}
+
+/** Whether `fix` proves a move from `centre`, or gives a much smaller region. */
+function isBetterCentre(fix: LocationFix, centre: LocationFix): boolean {
+  const hasMoved = computeDistanceM(centre, fix) > Math.max(fix.accuracyM ?? 0, MIN_RADIUS_M / 2);
+  return hasMoved || computeRadiusM(fix) < computeRadiusM(centre) / 2;
+}
+
 export function createGeofence(onExit: () => Promise<void>): Geofence {
-  let centre: Coordinates | null = null;
+  let centre: LocationFix | null = null;
+  let isInside = false;
 
   defineTask<{ eventType?: Location.GeofencingEventType }>(TASK_NAME, async ({ data }) => {
-    if (data.eventType === Location.GeofencingEventType.Exit) {
+    if (data.eventType === Location.GeofencingEventType.Enter) {
+      isInside = true;
+    } else if (data.eventType === Location.GeofencingEventType.Exit) {
+      // A new region reports its state at once. Replacing one that the phone was never inside
+      // could repeat without end.
+      centre = isInside ? null : centre;
+      isInside = false;
       await onExit();
     }
   });
 
   return {
     async followFix(fix) {
-      const accuracyM = fix.accuracyM ?? 0;
-      // A new region reports its state at once, so one for every fix could cause endless exits.
-      const hasMoved =
-        !centre || computeDistanceM(centre, fix) > Math.max(accuracyM, MIN_RADIUS_M / 2);
       // A negative accuracy marks an invalid position.
-      if (hasMoved && accuracyM >= 0) {
-        const radius = Math.max(accuracyM, MIN_RADIUS_M);
-        await Location.startGeofencingAsync(TASK_NAME, [
-          { identifier: 'lastPosition', latitude: fix.lat, longitude: fix.lng, radius },
-        ]);
-        centre = fix;
+      if ((fix.accuracyM ?? 0) < 0 || (centre && !isBetterCentre(fix, centre))) {
+        return;
       }
+      const region = { latitude: fix.lat, longitude: fix.lng, radius: computeRadiusM(fix) };
+      await Location.startGeofencingAsync(TASK_NAME, [{ ...region, identifier: 'lastPosition' }]);
+      centre = fix;
     },
     async removeRegion() {
       centre = null;

@@ -63,6 +63,7 @@ async function createChannels(t: TFunction): Promise<void> {
     await Notifications.setNotificationChannelAsync(kind, {
       name: t(`device.channels.${kind}`),
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     });
   }
 }
