@@ -8,6 +8,7 @@ import { createEventRoutes } from './features/events/routes.js';
 import { createHealthRoutes } from './features/health/routes.js';
 import { startCountdownTimer } from './features/incidents/countdown-timer.js';
 import { createIncidentRoutes } from './features/incidents/routes.js';
+import { createMedicalIdRoutes } from './features/medical-ids/routes.js';
 import { createPlanRoutes } from './features/plans/routes.js';
 import { createProviderRoutes } from './features/providers/routes.js';
 import { createTripRoutes } from './features/trips/routes.js';
@@ -49,6 +50,7 @@ export function createApp(dependencies: Dependencies): App {
   handler.use(createAuthRoutes(services));
   handler.use(createEventRoutes(services, clock, shutdown.signal));
   handler.use(createUserRoutes(services));
+  handler.use(createMedicalIdRoutes(services));
   handler.use(createPlanRoutes(services));
   handler.use(createProviderRoutes(services));
   handler.use(createTripRoutes(services));

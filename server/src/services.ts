@@ -12,6 +12,7 @@ import {
   type IncidentRepository,
 } from './features/incidents/repository.js';
 import { createIncidentWriter } from './features/incidents/writer.js';
+import { createMedicalIdService, type MedicalIdService } from './features/medical-ids/service.js';
 import { createPlanService, type PlanService } from './features/plans/service.js';
 import {
   createProviderRepository,
@@ -31,6 +32,7 @@ export interface Services {
   incidents: IncidentRepository;
   intake: IntakeService;
   handling: HandlingService;
+  medicalIds: MedicalIdService;
   trips: TripRepository;
 }
 
@@ -53,6 +55,7 @@ export function createServices(dependencies: Dependencies): Services {
     incidents,
     intake: createIntakeService({ clock, incidents, users, plans, commitChanges }),
     handling: createHandlingService({ clock, incidents, providers, commitChanges }),
+    medicalIds: createMedicalIdService(dependencies, incidents),
     trips: createTripRepository(database),
   };
 }

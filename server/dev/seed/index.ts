@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/adapters/clock.js';
 import type { Services } from '../../src/services.js';
 import { SEED_ACCOUNTS, seedAccounts } from './accounts.js';
+import { seedMedicalIds } from './medical-ids.js';
 import { seedProviders } from './providers.js';
 
 /** Adds the test logins and their data, unless the database already has them. */
@@ -8,6 +9,7 @@ export async function seedDatabase(services: Services, clock: Clock): Promise<vo
   if (services.users.findUserByPhone(SEED_ACCOUNTS.agent.phone)) {
     return;
   }
-  seedAccounts(services, clock);
+  const seedUsers = seedAccounts(services, clock);
+  seedMedicalIds(services, seedUsers);
   seedProviders(services);
 }

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 
 import type { ApiRequest, ApiResponse } from '../../http/operation.js';
+import { normalizeLine } from '../../lib/text.js';
 import type { Services } from '../../services.js';
 
 export function createUserRoutes({ users }: Services): Router {
@@ -14,7 +15,7 @@ export function createUserRoutes({ users }: Services): Router {
     '/me',
     (request: ApiRequest<'updateCurrentUser'>, response: ApiResponse<'updateCurrentUser'>) => {
       const { id } = response.locals.user;
-      users.setFullName(id, request.body.fullName.normalize().trim().replace(/\s+/g, ' '));
+      users.setFullName(id, normalizeLine(request.body.fullName));
       response.json(users.getUser(id));
     },
   );
