@@ -12,6 +12,7 @@ interface ConfirmSheetProps {
   /** Names what is lost. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** The request that onConfirm starts. */
   mutation?: { isPending: boolean; error: unknown };
@@ -35,7 +36,11 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
           isLoading={mutation?.isPending}
           onPress={onConfirm}
         />
-        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+        <Button
+          label={props.cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );
