@@ -4,13 +4,15 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Schemas } from '../../models.js';
 import type { EventService } from '../events/service.js';
 import { PLAN_CATALOGUE } from './catalogue.js';
-import { createPlanRepository, type Subscription } from './repository.js';
+import { createPlanRepository, type Membership, type Subscription } from './repository.js';
 
 type Entitlement = Schemas['Entitlement'];
 
 export interface PlanService {
   /** Decides the entitlement at `time` (default: now), for every feature. */
   getEntitlement(userId: string, time?: Date): Entitlement;
+  /** Whether the user's entitlement now extends to family members. */
+  ownsFamilyPlan(userId: string): boolean;
   /** Replaces the user's plan. An `expiresAt` that has passed makes it lapse. */
   grantPlan(userId: string, planId: Schemas['PlanId'], expiresAt: Date): void;
 }
@@ -25,8 +27,22 @@ const NO_ENTITLEMENT: Entitlement = {
 };
 
 function toActiveEntitlement(subscription: Subscription, isFamilyMember: boolean): Entitlement {
-  const { benefits } = PLAN_CATALOGUE[subscription.planId];
+  // A member cannot extend the owner's plan to further members.
+  const benefits = PLAN_CATALOGUE[subscription.planId].benefits.filter(
+    (benefit) => benefit !== 'familyCover' || !isFamilyMember,
+  );
   return { ...subscription, active: true, benefits, isFamilyMember, inactiveReason: null };
+}
+
+/** Of a lapsed subscription and an ended membership, the later one gives inactiveReason. */
+function toInactiveEntitlement(subscription?: Subscription, membership?: Membership): Entitlement {
+  const endedAt = membership?.endedAt;
+  if (endedAt && (!subscription || isAfter(endedAt, subscription.expiresAt))) {
+    return { ...NO_ENTITLEMENT, inactiveReason: 'removedFromFamily' };
+  }
+  return subscription
+    ? { ...NO_ENTITLEMENT, ...subscription, inactiveReason: 'planLapsed' }
+    : NO_ENTITLEMENT;
 }
 
 export function createPlanService(
@@ -35,43 +51,28 @@ export function createPlanService(
 ): PlanService {
   const plans = createPlanRepository(database);
 
-  function findOwnEntitlement(userId: string, time: Date): Entitlement | undefined {
-    const subscription = plans.findSubscription(userId, time);
-    if (!subscription) {
-      return undefined;
-    }
-    return isAfter(subscription.expiresAt, time)
-      ? toActiveEntitlement(subscription, false)
-      : { ...NO_ENTITLEMENT, ...subscription, inactiveReason: 'planLapsed' };
-  }
-
-  function findFamilyEntitlement(userId: string, time: Date): Entitlement | undefined {
-    const membership = plans.findMembership(userId, time);
-    if (!membership) {
-      return undefined;
-    }
-    const { ownerId, endedAt } = membership;
-    if (ownerId === null || (endedAt !== null && !isAfter(endedAt, time))) {
-      return { ...NO_ENTITLEMENT, inactiveReason: 'removedFromFamily' };
-    }
+  function getMemberEntitlement(ownerId: string, time: Date): Entitlement {
     const subscription = plans.findSubscription(ownerId, time);
     return subscription?.planId === 'family' && isAfter(subscription.expiresAt, time)
       ? toActiveEntitlement(subscription, true)
       : { ...NO_ENTITLEMENT, isFamilyMember: true, inactiveReason: 'familyPlanEnded' };
   }
 
+  function getEntitlement(userId: string, time = clock.now()): Entitlement {
+    const subscription = plans.findSubscription(userId, time);
+    if (subscription && isAfter(subscription.expiresAt, time)) {
+      return toActiveEntitlement(subscription, false);
+    }
+    const membership = plans.findMembership(userId, time);
+    if (membership?.ownerId && (membership.endedAt === null || isAfter(membership.endedAt, time))) {
+      return getMemberEntitlement(membership.ownerId, time);
+    }
+    return toInactiveEntitlement(subscription, membership);
+  }
+
   return {
-    getEntitlement(userId, time = clock.now()) {
-      const ownEntitlement = findOwnEntitlement(userId, time);
-      if (ownEntitlement?.active) {
-        return ownEntitlement;
-      }
-      const familyEntitlement = findFamilyEntitlement(userId, time);
-      if (familyEntitlement?.isFamilyMember) {
-        return familyEntitlement;
-      }
-      return ownEntitlement ?? familyEntitlement ?? NO_ENTITLEMENT;
-    },
+    getEntitlement,
+    ownsFamilyPlan: (userId) => getEntitlement(userId).benefits.includes('familyCover'),
     grantPlan(userId, planId, expiresAt) {
       plans.insertSubscription(userId, { planId, expiresAt: expiresAt.toISOString() }, clock.now());
       for (const affectedUserId of [userId, ...plans.listMemberIds(userId)]) {
