@@ -13,6 +13,8 @@ CREATE TABLE family_invites (
   owner_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
   phone TEXT NOT NULL,
   status TEXT NOT NULL CHECK (status IN ('pending', 'accepted', 'declined', 'removed')),
+  -- While 1, inviting the same phone again resends this invite's SMS.
+  has_sms_failed INTEGER NOT NULL DEFAULT 0 CHECK (has_sms_failed IN (0, 1)),
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX family_invites_by_owner ON family_invites (owner_id);

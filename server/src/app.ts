@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
 import { createAuthRoutes } from './features/auth/routes.js';
 import { createEventRoutes } from './features/events/routes.js';
+import { createFamilyRoutes } from './features/family/routes.js';
 import { createHealthRoutes } from './features/health/routes.js';
 import { startCountdownTimer } from './features/incidents/countdown-timer.js';
 import { createIncidentRoutes } from './features/incidents/routes.js';
@@ -52,6 +53,7 @@ export function createApp(dependencies: Dependencies): App {
   handler.use(createUserRoutes(services));
   handler.use(createMedicalIdRoutes(services));
   handler.use(createPlanRoutes(services));
+  handler.use(createFamilyRoutes(services));
   handler.use(createProviderRoutes(services));
   handler.use(createTripRoutes(services));
 

@@ -2,6 +2,8 @@ import type { Dependencies } from './dependencies.js';
 import { type CodeService, createCodeService } from './features/auth/code-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
 import { createEventService, type EventService } from './features/events/service.js';
+import { createInviteService, type InviteService } from './features/family/invite-service.js';
+import { createFamilyService, type FamilyService } from './features/family/service.js';
 import {
   createHandlingService,
   type HandlingService,
@@ -28,6 +30,8 @@ export interface Services {
   sessions: SessionService;
   events: EventService;
   plans: PlanService;
+  family: FamilyService;
+  invites: InviteService;
   providers: ProviderRepository;
   incidents: IncidentRepository;
   intake: IntakeService;
@@ -41,6 +45,7 @@ export function createServices(dependencies: Dependencies): Services {
   const users = createUserRepository(dependencies);
   const events = createEventService();
   const plans = createPlanService(dependencies, events);
+  const family = createFamilyService(dependencies, { users, plans, events });
   const providers = createProviderRepository(database);
   const incidents = createIncidentRepository(database);
   const commitChanges = createIncidentWriter(dependencies, incidents, events);
@@ -51,6 +56,8 @@ export function createServices(dependencies: Dependencies): Services {
     sessions: createSessionService(dependencies, users),
     events,
     plans,
+    family,
+    invites: createInviteService(dependencies, family, plans),
     providers,
     incidents,
     intake: createIntakeService({ clock, incidents, users, plans, commitChanges }),

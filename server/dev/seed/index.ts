@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/adapters/clock.js';
 import type { Services } from '../../src/services.js';
 import { SEED_ACCOUNTS, seedAccounts } from './accounts.js';
+import { seedFamily } from './family.js';
 import { seedMedicalIds } from './medical-ids.js';
 import { seedProviders } from './providers.js';
 
@@ -9,7 +10,8 @@ export async function seedDatabase(services: Services, clock: Clock): Promise<vo
   if (services.users.findUserByPhone(SEED_ACCOUNTS.agent.phone)) {
     return;
   }
-  const seedUsers = seedAccounts(services, clock);
-  seedMedicalIds(services, seedUsers);
+  const users = seedAccounts(services, clock);
+  seedFamily(services, users);
+  seedMedicalIds(services, users);
   seedProviders(services);
 }
