@@ -12,6 +12,8 @@ import { createServices } from '@/services';
 
 import { createDevServer } from './dev-server';
 import { createSimulatedAdapters, createSimulatedPhoneAdapters } from './fakes';
+import { createFakeBilling } from './fakes/billing';
+import { BillingControls } from './simulator/billing-controls';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
 
@@ -23,6 +25,7 @@ const tokenStorage = isBrowser ? createBrowserTokenStorage(storage) : createSecu
 // Each browser test starts its own server and stores the address as devServerUrl.
 const devServer = createDevServer(tokenStorage, storage.getItem('devServerUrl') ?? undefined);
 const simulator = createSimulator(storage);
+const billing = createFakeBilling(devServer.setEntitlement);
 
 const services = createServices({
   ...createSimulatedAdapters(simulator, fetch),
@@ -32,12 +35,15 @@ const services = createServices({
   soundPlayer: createSoundPlayer(),
   phone: {
     ...createSimulatedPhoneAdapters(simulator, devServer.deliverSms),
+    createBilling: billing.createBilling,
     generateId: randomUUID,
   },
 });
 
 registerRootComponent(() => (
   <Root services={services}>
-    <SimulatorPanel simulator={simulator} devServer={devServer} />
+    <SimulatorPanel simulator={simulator} devServer={devServer}>
+      <BillingControls billing={billing} />
+    </SimulatorPanel>
   </Root>
 ));

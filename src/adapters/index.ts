@@ -1,6 +1,7 @@
 import type { AppConfig } from '@/lib/app-config';
 
 import type { Battery } from './battery';
+import type { BillingFactory } from './billing';
 import type { Clock } from './clock';
 import type { Dialer } from './dialer';
 import type { Fetch } from './http';
@@ -23,6 +24,7 @@ export interface PhoneAdapters {
   positionSource: PositionSource;
   notifier: Notifier;
   smsSender: SmsSender;
+  createBilling: BillingFactory;
   generateId(): string;
 }
 

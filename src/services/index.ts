@@ -1,5 +1,7 @@
 import type { Adapters, PhoneAdapters } from '@/adapters';
+import type { Billing } from '@/adapters/billing';
 import { createApiClient } from '@/api/client';
+import { createBillingServer } from '@/api/plans';
 import { createQueryClient } from '@/api/query-client';
 import { createTransport } from '@/api/transport';
 import { createI18n } from '@/lib/i18n';
@@ -15,6 +17,7 @@ import { createSessionService, type SessionService } from './session';
 import { startTripUpload } from './trip-upload';
 
 export interface PhoneServices extends PhoneAdapters, RunningService {
+  billing: Billing;
   device: DeviceService;
   delivery: DeliveryService;
   detection: DetectionService;
@@ -31,6 +34,7 @@ function createPhoneServices(
   adapters: PhoneAdapters,
 ): PhoneServices {
   const context = { ...serviceContext, ...adapters };
+  const billing = adapters.createBilling(createBillingServer(context.api));
   const delivery = createDeliveryService(context);
   const detection = createDetectionService(context, delivery);
   const device = createDeviceService(context);
@@ -40,7 +44,7 @@ function createPhoneServices(
     device.stop,
     startTripUpload(context),
   );
-  return { ...adapters, device, delivery, detection, stop };
+  return { ...adapters, billing, device, delivery, detection, stop };
 }
 
 /** Creates and starts everything that outlives a screen. An entry point calls it once. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createOperatorBilling } from '@/adapters/billing';
 import { createBrowserTokenStorage } from '@/adapters/browser-token-storage';
 import { createServices } from '@/services';
 import { createSessionStore } from '@/stores/session';
@@ -65,6 +66,7 @@ export async function createTestApp({
     soundPlayer: { playSound: jest.fn(async () => undefined), stopSound: jest.fn() },
     phone: {
       ...createSimulatedPhoneAdapters(simulator, async (to, body) => sentSms.push({ to, body })),
+      createBilling: createOperatorBilling,
       generateId: randomUUID,
       ...phoneAdapterOverrides,
     },

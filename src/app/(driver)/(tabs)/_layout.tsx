@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,10 @@ import { FONT_FAMILIES } from '@/lib/theme';
 
 const TAB_BAR_HEIGHT = 60;
 
-const TABS = [{ name: 'index', icon: House, titleKey: 'common.tabs.home' }] as const;
+const TABS = [
+  { name: 'index', icon: House, titleKey: 'common.tabs.home' },
+  { name: 'plan', icon: ShieldCheck, titleKey: 'common.tabs.plan' },
+] as const;
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
