@@ -1,11 +1,13 @@
 import type { Schemas } from '../models.js';
 import { type Gateway, postToGateway } from './gateway.js';
 
-export type PushMessage = Schemas['PushDevice'] & {
+export interface PushContent {
   title: string;
   body: string;
   data: { claimId: string };
-};
+}
+
+export type PushMessage = Schemas['PushDevice'] & PushContent;
 
 export interface PushSender {
   sendPush(message: PushMessage): Promise<void>;

@@ -1,0 +1,14 @@
+import { Router } from 'express';
+
+import type { DevDependencies } from '../dependencies.js';
+
+export function createPushInboxRoutes({ pushSender }: DevDependencies): Router {
+  const router = Router();
+
+  // The messages sent so far, oldest first. The dev app's fake delivers those for its token.
+  router.get('/push', (_request, response) => {
+    response.json(pushSender.messages);
+  });
+
+  return router;
+}

@@ -1,0 +1,23 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** The content of claim documents. Each file is named by its document's ID. */
+export interface DocumentFiles {
+  readContent(documentId: string): Promise<Buffer>;
+  writeContent(documentId: string, content: Buffer): Promise<void>;
+  /** Does nothing if the file does not exist. */
+  deleteContent(documentId: string): Promise<void>;
+}
+
+export function createDocumentFiles(uploadDirectory: string): DocumentFiles {
+  const getFilePath = (documentId: string): string => path.join(uploadDirectory, documentId);
+
+  return {
+    readContent: (documentId) => readFile(getFilePath(documentId)),
+    async writeContent(documentId, content) {
+      await mkdir(uploadDirectory, { recursive: true });
+      await writeFile(getFilePath(documentId), content, { flush: true });
+    },
+    deleteContent: (documentId) => rm(getFilePath(documentId), { force: true }),
+  };
+}
