@@ -5,6 +5,7 @@ import { type App, createApp } from '../src/app.js';
 import { createProblemHandler } from '../src/http/problem.js';
 import type { DevDependencies } from './dependencies.js';
 import { createBillingRoutes } from './routes/billing.js';
+import { createPushInboxRoutes } from './routes/push.js';
 import { createSmsRoutes } from './routes/sms.js';
 import { seedDatabase } from './seed/index.js';
 
@@ -18,6 +19,7 @@ export async function createDevApp(dependencies: DevDependencies): Promise<App> 
   const handler = express();
   handler.use('/dev', cors(), express.json());
   handler.use('/dev', createSmsRoutes(dependencies));
+  handler.use('/dev', createPushInboxRoutes(dependencies));
   handler.use('/dev', createBillingRoutes(services, clock));
   handler.use('/dev', createProblemHandler(logger));
   handler.use(app.handler);

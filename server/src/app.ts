@@ -4,6 +4,7 @@ import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.js';
 import { createAuthRoutes } from './features/auth/routes.js';
+import { createClaimRoutes } from './features/claims/routes.js';
 import { createEventRoutes } from './features/events/routes.js';
 import { createFamilyRoutes } from './features/family/routes.js';
 import { createHealthRoutes } from './features/health/routes.js';
@@ -12,6 +13,7 @@ import { createIncidentRoutes } from './features/incidents/routes.js';
 import { createMedicalIdRoutes } from './features/medical-ids/routes.js';
 import { createPlanRoutes } from './features/plans/routes.js';
 import { createProviderRoutes } from './features/providers/routes.js';
+import { createPushRoutes } from './features/push/routes.js';
 import { createTripRoutes } from './features/trips/routes.js';
 import { createUserRoutes } from './features/users/routes.js';
 import { createProblemHandler } from './http/problem.js';
@@ -56,6 +58,8 @@ export function createApp(dependencies: Dependencies): App {
   handler.use(createFamilyRoutes(services));
   handler.use(createProviderRoutes(services));
   handler.use(createTripRoutes(services));
+  handler.use(createClaimRoutes(services));
+  handler.use(createPushRoutes(services));
 
   handler.use(createProblemHandler(logger));
 

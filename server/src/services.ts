@@ -1,6 +1,7 @@
 import type { Dependencies } from './dependencies.js';
 import { type CodeService, createCodeService } from './features/auth/code-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
+import { type ClaimServices, createClaimServices } from './features/claims/services.js';
 import { createEventService, type EventService } from './features/events/service.js';
 import { createInviteService, type InviteService } from './features/family/invite-service.js';
 import { createFamilyService, type FamilyService } from './features/family/service.js';
@@ -20,6 +21,7 @@ import {
   createProviderRepository,
   type ProviderRepository,
 } from './features/providers/repository.js';
+import { createPushService, type PushService } from './features/push/service.js';
 import { createTripRepository, type TripRepository } from './features/trips/repository.js';
 import { createUserRepository, type UserRepository } from './features/users/repository.js';
 
@@ -38,6 +40,8 @@ export interface Services {
   handling: HandlingService;
   medicalIds: MedicalIdService;
   trips: TripRepository;
+  push: PushService;
+  claims: ClaimServices;
 }
 
 export function createServices(dependencies: Dependencies): Services {
@@ -49,6 +53,7 @@ export function createServices(dependencies: Dependencies): Services {
   const providers = createProviderRepository(database);
   const incidents = createIncidentRepository(database);
   const commitChanges = createIncidentWriter(dependencies, incidents, events);
+  const push = createPushService(dependencies);
 
   return {
     users,
@@ -64,5 +69,7 @@ export function createServices(dependencies: Dependencies): Services {
     handling: createHandlingService({ clock, incidents, providers, commitChanges }),
     medicalIds: createMedicalIdService(dependencies, incidents),
     trips: createTripRepository(database),
+    push,
+    claims: createClaimServices(dependencies, { events, incidents, plans, push }),
   };
 }

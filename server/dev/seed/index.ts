@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/adapters/clock.js';
 import type { Services } from '../../src/services.js';
 import { SEED_ACCOUNTS, seedAccounts } from './accounts.js';
+import { seedClaims } from './claims.js';
 import { seedFamily } from './family.js';
 import { seedMedicalIds } from './medical-ids.js';
 import { seedProviders } from './providers.js';
@@ -14,4 +15,5 @@ export async function seedDatabase(services: Services, clock: Clock): Promise<vo
   seedFamily(services, users);
   seedMedicalIds(services, users);
   seedProviders(services);
+  await seedClaims(services, clock, users);
 }
