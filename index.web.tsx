@@ -7,6 +7,7 @@ import { systemDialer } from '@/adapters/dialer';
 import { appLifecycle } from '@/adapters/lifecycle';
 import { createNetwork } from '@/adapters/network';
 import { createSoundPlayer } from '@/adapters/sound-player';
+import { unavailableVoiceCall } from '@/adapters/voice-call';
 import { readAppConfig } from '@/lib/app-config';
 import { Root } from '@/root';
 import { createServices } from '@/services';
@@ -22,6 +23,7 @@ const services = createServices({
   lifecycle: appLifecycle,
   network: createNetwork(config.apiUrl),
   dialer: systemDialer,
+  voiceCall: unavailableVoiceCall,
   soundPlayer: createSoundPlayer(),
   phone: null,
 });

@@ -14,6 +14,8 @@ import { createDevServer } from './dev-server';
 import { createSimulatedAdapters, createSimulatedPhoneAdapters } from './fakes';
 import { createFakeBilling } from './fakes/billing';
 import { BillingControls } from './simulator/billing-controls';
+import { createFakeVoiceCall } from './fakes/voice-call';
+import { CallControls } from './simulator/call-controls';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
 
@@ -26,12 +28,14 @@ const tokenStorage = isBrowser ? createBrowserTokenStorage(storage) : createSecu
 const devServer = createDevServer(tokenStorage, storage.getItem('devServerUrl') ?? undefined);
 const simulator = createSimulator(storage);
 const billing = createFakeBilling(devServer.setEntitlement);
+const voiceCall = createFakeVoiceCall(simulator.store, devServer, randomUUID());
 
 const services = createServices({
   ...createSimulatedAdapters(simulator, fetch),
   config: { apiUrl: devServer.url, fallbackNumber: '+27825550911' },
   storage,
   tokenStorage,
+  voiceCall,
   soundPlayer: createSoundPlayer(),
   phone: {
     ...createSimulatedPhoneAdapters(simulator, devServer.deliverSms),
@@ -44,6 +48,7 @@ registerRootComponent(() => (
   <Root services={services}>
     <SimulatorPanel simulator={simulator} devServer={devServer}>
       <BillingControls billing={billing} />
+      <CallControls voiceCall={voiceCall} />
     </SimulatorPanel>
   </Root>
 ));

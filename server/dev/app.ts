@@ -6,6 +6,7 @@ import { createProblemHandler } from '../src/http/problem.js';
 import type { DevDependencies } from './dependencies.js';
 import { createBillingRoutes } from './routes/billing.js';
 import { createPushInboxRoutes } from './routes/push.js';
+import { createCallRoutes } from './routes/calls.js';
 import { createSmsRoutes } from './routes/sms.js';
 import { seedDatabase } from './seed/index.js';
 
@@ -20,6 +21,7 @@ export async function createDevApp(dependencies: DevDependencies): Promise<App> 
   handler.use('/dev', cors(), express.json());
   handler.use('/dev', createSmsRoutes(dependencies));
   handler.use('/dev', createPushInboxRoutes(dependencies));
+  handler.use('/dev', createCallRoutes(services, clock));
   handler.use('/dev', createBillingRoutes(services, clock));
   handler.use('/dev', createProblemHandler(logger));
   handler.use(app.handler);

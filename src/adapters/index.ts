@@ -15,6 +15,7 @@ import type { SensorSource } from './sensor-source';
 import type { SmsSender } from './sms-sender';
 import type { SoundPlayer } from './sound-player';
 import type { TokenStorage } from './token-storage';
+import type { VoiceCall } from './voice-call';
 
 /** What only a driver's phone needs. */
 export interface PhoneAdapters {
@@ -38,6 +39,7 @@ export interface Adapters {
   lifecycle: Lifecycle;
   network: Network;
   dialer: Dialer;
+  voiceCall: VoiceCall;
   soundPlayer: SoundPlayer;
   /** Null in the web console. */
   phone: PhoneAdapters | null;

@@ -7,6 +7,8 @@ export interface SoundPlayer {
   /** `alarm` and `ringtone` repeat, with vibration, until stopSound. */
   playSound(name: SoundName): Promise<void>;
   stopSound(name: SoundName): void;
+  /** Whether the browser refuses audio. Calling playSound from a press unblocks it. */
+  isBlocked(): boolean;
 }
 
 const SOUNDS: Record<SoundName, { source: number; isRepeating: boolean }> = {
@@ -21,8 +23,14 @@ function hasVibration(name: SoundName): boolean {
   return SOUNDS[name].isRepeating && Platform.OS !== 'web';
 }
 
+/** A browser refuses audio until the user has interacted with the page, also after a reload. */
+function needsUserActivation(): boolean {
+  return Platform.OS === 'web' && !navigator.userActivation.hasBeenActive;
+}
+
 export function createSoundPlayer(): SoundPlayer {
   const players = new Map<SoundName, AudioPlayer>();
+  let wasPlaybackRefused = false;
 
   function stopSound(name: SoundName): void {
     const player = players.get(name);
@@ -32,21 +40,21 @@ export function createSoundPlayer(): SoundPlayer {
     players.delete(name);
     player.pause();
     player.remove();
-    if (hasVibration(name)) {
+    if (hasVibration(name) && ![...players.keys()].some(hasVibration)) {
       Vibration.cancel();
     }
   }
 
   async function playSound(name: SoundName): Promise<void> {
-    // A browser refuses audio until the user has interacted with the page.
-    if (Platform.OS === 'web' && !navigator.userActivation.hasBeenActive) {
+    if (needsUserActivation()) {
       return;
     }
-    stopSound(name);
     if (hasVibration(name)) {
       Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     }
-    const player = createAudioPlayer(SOUNDS[name].source);
+    // Safari permits audio per element, so a player that a press has unblocked is reused.
+    const existingPlayer = players.get(name);
+    const player = existingPlayer ?? createAudioPlayer(SOUNDS[name].source);
     player.loop = SOUNDS[name].isRepeating;
     players.set(name, player);
     await setAudioModeAsync({
@@ -54,11 +62,14 @@ export function createSoundPlayer(): SoundPlayer {
       shouldPlayInBackground: true,
       interruptionMode: 'duckOthers',
     });
-    // stopSound may have run during the await.
+    await existingPlayer?.seekTo(0);
+    // stopSound may have run during an await.
     if (players.get(name) === player) {
       player.play();
+      // expo-audio discards the browser's refusal, which leaves the element paused.
+      wasPlaybackRefused = Platform.OS === 'web' && player.paused;
     }
   }
 
-  return { playSound, stopSound };
+  return { playSound, stopSound, isBlocked: () => needsUserActivation() || wasPlaybackRefused };
 }

@@ -3,8 +3,10 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CallScreen } from '@/components/call/call-screen';
 import { CrashAlert } from '@/components/crash-alert/crash-alert';
 import { NavigationTheme } from '@/components/ui/theme-provider';
+import { useFullScreenCall } from '@/hooks/use-full-screen-call';
 import { useServices } from '@/hooks/use-services';
 import { useStoreState } from '@/hooks/use-store-state';
 import { isCountingDown } from '@/lib/incidents/queued-incident';
@@ -19,10 +21,11 @@ export default function RootLayout(): ReactNode {
   const countdownEntry = useStoreState('uploadQueue', ({ entries }) =>
     entries.find(isCountingDown),
   );
+  const call = useFullScreenCall();
 
   return (
     <NavigationTheme>
-      <View aria-hidden={countdownEntry !== undefined} className="z-0 flex-1">
+      <View aria-hidden={countdownEntry !== undefined || call !== null} className="z-0 flex-1">
         <OverlayProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={isDriver(user) && isPhone}>
@@ -40,6 +43,8 @@ export default function RootLayout(): ReactNode {
           </Stack>
         </OverlayProvider>
       </View>
+      {/* iOS stacks overlays in mount order, so a later call would cover the crash alert. */}
+      {call && !countdownEntry ? <CallScreen call={call} /> : null}
       {countdownEntry ? <CrashAlert entry={countdownEntry} /> : null}
     </NavigationTheme>
   );

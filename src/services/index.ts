@@ -8,6 +8,7 @@ import { createI18n } from '@/lib/i18n';
 import { combineSubscriptions } from '@/lib/subscription';
 import { createStores } from '@/stores';
 
+import { type CallService, createCallService } from './calls/call-service';
 import type { RunningService, ServiceContext } from './context';
 import { createDeliveryService, type DeliveryService } from './delivery/delivery-service';
 import { createDetectionService, type DetectionService } from './detection/detection-service';
@@ -25,6 +26,7 @@ export interface PhoneServices extends PhoneAdapters, RunningService {
 
 export interface Services extends ServiceContext, RunningService {
   session: SessionService;
+  calls: CallService;
   /** Null in the web console. */
   phone: PhoneServices | null;
 }
@@ -65,10 +67,13 @@ export function createServices({ phone: phoneAdapters, ...adapters }: Adapters):
   };
   const session = createSessionService(context);
   const phone = phoneAdapters && createPhoneServices(context, phoneAdapters);
-  const stop = combineSubscriptions(startServerEvents(context, session), () => phone?.stop());
+  const calls = createCallService(context);
+  const stop = combineSubscriptions(startServerEvents(context, session), calls.stop, () =>
+    phone?.stop(),
+  );
 
   // A launch in the background opens no event stream, and may be the first since a renewal.
   void session.refreshAccount();
 
-  return { ...context, session, phone, stop };
+  return { ...context, session, calls, phone, stop };
 }

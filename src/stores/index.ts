@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
 
+import { type CallState, createCallStore } from './call';
 import { type ConnectionState, createConnectionStore } from './connection';
 import { createDetectionStore, type DetectionState } from './detection';
 import { createDeviceStore, type DeviceState } from './device';
@@ -20,6 +21,7 @@ export interface Stores {
   session: StoreApi<SessionState>;
   settings: StoreApi<SettingsState>;
   connection: StoreApi<ConnectionState>;
+  call: StoreApi<CallState>;
   device: StoreApi<DeviceState>;
   detection: StoreApi<DetectionState>;
   activeTrip: StoreApi<ActiveTripState>;
@@ -32,6 +34,7 @@ export function createStores(storage: KeyValueStorage): Stores {
     session: createSessionStore(storage),
     settings: createSettingsStore(storage),
     connection: createConnectionStore(),
+    call: createCallStore(),
     device: createDeviceStore(),
     detection: createDetectionStore(),
     activeTrip: createActiveTripStore(storage),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createOperatorBilling } from '@/adapters/billing';
 import { createBrowserTokenStorage } from '@/adapters/browser-token-storage';
+import { unavailableVoiceCall } from '@/adapters/voice-call';
 import { createServices } from '@/services';
 import { createSessionStore } from '@/stores/session';
 
@@ -63,7 +64,12 @@ export async function createTestApp({
     config: { apiUrl: API_URL, fallbackNumber: FALLBACK_NUMBER },
     storage,
     tokenStorage,
-    soundPlayer: { playSound: jest.fn(async () => undefined), stopSound: jest.fn() },
+    voiceCall: unavailableVoiceCall,
+    soundPlayer: {
+      playSound: jest.fn(async () => undefined),
+      stopSound: jest.fn(),
+      isBlocked: jest.fn(() => false),
+    },
     phone: {
       ...createSimulatedPhoneAdapters(simulator, async (to, body) => sentSms.push({ to, body })),
       createBilling: createOperatorBilling,

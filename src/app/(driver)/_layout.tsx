@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MinimizedCallFrame } from '@/components/call/minimized-call-frame';
 import { useIncidentNavigation } from '@/hooks/use-incident-navigation';
 
 // Also exported here, so that the crash alert in the root layout survives a failed screen.
@@ -10,5 +11,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function DriverLayout(): ReactNode {
   useIncidentNavigation();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <MinimizedCallFrame>
+      <Stack screenOptions={{ headerShown: false }} />
+    </MinimizedCallFrame>
+  );
 }

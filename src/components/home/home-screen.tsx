@@ -17,7 +17,7 @@ const COMPACT_MAX_HEIGHT = 740;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useServices();
+  const { session, calls } = useServices();
   const { delivery } = usePhoneServices();
   const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -46,7 +46,10 @@ export function HomeScreen(): ReactNode {
           <StatusCard />
         </ScrollView>
       </View>
-      <EmergencyButton size={isCompact ? 184 : 212} onActivate={delivery.reportEmergency} />
+      <EmergencyButton
+        size={isCompact ? 184 : 212}
+        onActivate={() => calls.callCentre(delivery.reportEmergency())}
+      />
       {isSigningOut ? <SignOutSheet onClose={() => setIsSigningOut(false)} /> : null}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { shouldOfferEmergencyCall } from '@/lib/incidents/queued-incident';
 import { PUBLIC_EMERGENCY_NUMBER } from '@/lib/phone';
 
 import { SignInBanner } from '../auth/sign-in-banner';
+import { PhoneLineBanner } from '../call/phone-line-banner';
 import { QueryContent } from '../common/query-content';
 import { navigateBack, Screen } from '../common/screen';
 import { Button } from '../ui/button';
@@ -69,6 +70,7 @@ export function IncidentStatusScreen({ incidentId }: { incidentId: string }): Re
     >
       <StatusHeader status={status} providerName={incident?.providerName ?? ''} />
       <SignInBanner />
+      {incident?.closedAt ? null : <PhoneLineBanner incidentId={incidentId} />}
       {offersEmergencyCall && entry ? <LocationCard position={entry.position} /> : null}
       <DeliverySteps entry={entry} incident={incident} nowMs={nowMs} />
       {isOpen ? <AddressRow incident={incident} /> : null}

@@ -22,6 +22,7 @@ const STATUS_ICONS: Record<DeliveryStatus, { icon: LucideIcon; tone: Tone }> = {
   cancelled: { icon: CircleCheck, tone: 'primary' },
   received: { icon: Headset, tone: 'primary' },
   calling: { icon: PhoneIncoming, tone: 'primary' },
+  answered: { icon: Headset, tone: 'primary' },
   dispatching: { icon: Ambulance, tone: 'primary' },
   guidanceOnly: { icon: Headset, tone: 'warning' },
   dispatched: { icon: Ambulance, tone: 'primary' },

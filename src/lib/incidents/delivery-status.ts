@@ -11,6 +11,7 @@ export type DeliveryStatus =
   | 'cancelled'
   | 'received'
   | 'calling'
+  | 'answered'
   | 'dispatching'
   | 'guidanceOnly'
   | 'dispatched'
@@ -42,6 +43,9 @@ export function deriveDeliveryStatus(
   const status = STATUS_BY_INCIDENT_STATUS[incident.status];
   if (status === 'received' && incident.userResponse === 'ok') {
     return 'cancelledLate';
+  }
+  if (status === 'calling' && incident.callStatus === 'answered') {
+    return 'answered';
   }
   return status === 'dispatching' && incident.planId === null ? 'guidanceOnly' : status;
 }
