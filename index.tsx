@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createAndroidSensorSource } from '@/adapters/android-sensor-source';
 import { deviceBattery } from '@/adapters/battery';
+import { createOperatorBilling } from '@/adapters/billing';
 import { systemClock } from '@/adapters/clock';
 import { systemDialer } from '@/adapters/dialer';
 import { createIosSensorSource } from '@/adapters/ios-sensor-source';
@@ -16,6 +17,7 @@ import { devicePositionSource } from '@/adapters/position-source';
 import { createSmsSender } from '@/adapters/sms-sender';
 import { createSoundPlayer } from '@/adapters/sound-player';
 import { createSecureTokenStorage } from '@/adapters/token-storage';
+import { unavailableVoiceCall } from '@/adapters/voice-call';
 import { readAppConfig } from '@/lib/app-config';
 import { createI18n } from '@/lib/i18n';
 import { Root } from '@/root';
@@ -37,6 +39,7 @@ const services = createServices({
   lifecycle: appLifecycle,
   network: createNetwork(config.apiUrl),
   dialer: systemDialer,
+  voiceCall: unavailableVoiceCall,
   soundPlayer: createSoundPlayer(),
   phone: {
     sensorSource:
@@ -48,6 +51,7 @@ const services = createServices({
     positionSource: devicePositionSource,
     notifier: createNotifier(t),
     smsSender: createSmsSender(deviceModule, appLifecycle),
+    createBilling: createOperatorBilling,
     generateId: randomUUID,
   },
 });
