@@ -1,5 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +15,8 @@ const TAB_BAR_HEIGHT = 60;
 
 const TABS = [
   { name: 'index', icon: House, titleKey: 'common.tabs.home' },
+  { name: 'trips', icon: Route, titleKey: 'common.tabs.trips' },
+  { name: 'medical-id', icon: HeartPulse, titleKey: 'common.tabs.medicalId' },
   { name: 'plan', icon: ShieldCheck, titleKey: 'common.tabs.plan' },
 ] as const;
 

@@ -1,0 +1,1 @@
+export { MedicalIdScreen as default } from '@/components/medical-id/medical-id-screen';
