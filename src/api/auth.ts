@@ -22,6 +22,10 @@ export function fetchCurrentUser(api: ApiClient): Promise<Schemas['User']> {
   return readData(api.GET('/me'));
 }
 
+export async function deleteCurrentUser(api: ApiClient): Promise<void> {
+  await readData(api.DELETE('/me'));
+}
+
 export function fetchEntitlement(api: ApiClient): Promise<Schemas['Entitlement']> {
   return readData(api.GET('/me/entitlement'));
 }

@@ -1,6 +1,12 @@
 import { isConnectionError } from '@/api/api-error';
-import { createSession, deleteSession, fetchCurrentUser, fetchEntitlement } from '@/api/auth';
-import { logFailure } from '@/lib/logging';
+import {
+  createSession,
+  deleteCurrentUser,
+  deleteSession,
+  fetchCurrentUser,
+  fetchEntitlement,
+} from '@/api/auth';
+import { logFailure, runDetached } from '@/lib/logging';
 import { isDriver, isStaff } from '@/lib/roles';
 import { resetUserStores } from '@/stores';
 import { removeEntries } from '@/stores/upload-queue';
@@ -11,6 +17,8 @@ export interface SessionService {
   signIn(phone: string, code: string): Promise<void>;
   /** Also works offline. Discards the user's queued incidents, so warn the user first. */
   signOut(): Promise<void>;
+  /** Signs out once the server has deleted the account. */
+  deleteAccount(): Promise<void>;
   /** Reloads a driver's profile and entitlement. The stored ones stay if that fails. */
   refreshAccount(): Promise<void>;
   handleUnauthenticated(): void;
@@ -24,6 +32,8 @@ function logUnlessOffline(operation: string, error: unknown): void {
 
 export function createSessionService(context: ServiceContext): SessionService {
   const { api, transport, stores, queryClient } = context;
+  // A deletion request got no response, so the server may or may not have deleted the account.
+  let hasUnconfirmedDeletion = false;
 
   function clearUserData(): void {
     resetUserStores(stores);
@@ -55,16 +65,36 @@ export function createSessionService(context: ServiceContext): SessionService {
     await refreshAccount();
   }
 
-  async function signOut(): Promise<void> {
+  async function clearSession(): Promise<void> {
     const userId = stores.session.getState().user?.id;
-    // Fails when offline or when the token is already revoked. Neither prevents the sign-out.
-    await deleteSession(api).catch(() => undefined);
+    hasUnconfirmedDeletion = false;
     removeEntries(stores.uploadQueue, (entry) => entry.userId === userId);
     clearUserData();
     await transport.setToken(null);
   }
 
+  async function signOut(): Promise<void> {
+    // Fails when offline or when the token is already revoked. Neither prevents the sign-out.
+    await deleteSession(api).catch(() => undefined);
+    await clearSession();
+  }
+
+  async function deleteAccount(): Promise<void> {
+    try {
+      await deleteCurrentUser(api);
+    } catch (error) {
+      hasUnconfirmedDeletion ||= isConnectionError(error);
+      throw error;
+    }
+    await clearSession();
+  }
+
   function handleUnauthenticated(): void {
+    if (hasUnconfirmedDeletion) {
+      // A driver's token does not expire, so its refusal confirms the deletion.
+      runDetached('Sign-out after account deletion', clearSession);
+      return;
+    }
     const { user } = stores.session.getState();
     if (isStaff(user)) {
       clearUserData();
@@ -74,5 +104,5 @@ export function createSessionService(context: ServiceContext): SessionService {
     }
   }
 
-  return { signIn, signOut, refreshAccount, handleUnauthenticated };
+  return { signIn, signOut, deleteAccount, refreshAccount, handleUnauthenticated };
 }
