@@ -6,6 +6,7 @@ import { type CallState, createCallStore } from './call';
 import { type ConnectionState, createConnectionStore } from './connection';
 import { createDetectionStore, type DetectionState } from './detection';
 import { createDeviceStore, type DeviceState } from './device';
+import { createOnboardingStore, type OnboardingStore } from './onboarding';
 import { resetStore } from './persisted-store';
 import { createSessionStore, type SessionState } from './session';
 import { createSettingsStore, type SettingsState } from './settings';
@@ -20,6 +21,7 @@ import { createUploadQueueStore, type UploadQueueStore } from './upload-queue';
 export interface Stores {
   session: StoreApi<SessionState>;
   settings: StoreApi<SettingsState>;
+  onboarding: OnboardingStore;
   connection: StoreApi<ConnectionState>;
   call: StoreApi<CallState>;
   device: StoreApi<DeviceState>;
@@ -33,6 +35,7 @@ export function createStores(storage: KeyValueStorage): Stores {
   return {
     session: createSessionStore(storage),
     settings: createSettingsStore(storage),
+    onboarding: createOnboardingStore(storage),
     connection: createConnectionStore(),
     call: createCallStore(),
     device: createDeviceStore(),
@@ -48,6 +51,7 @@ export function resetUserStores(stores: Stores): void {
   // The session goes first: that stops detection, which moves its trip to pendingTrips.
   resetStore(stores.session);
   resetStore(stores.settings);
+  resetStore(stores.onboarding);
   resetStore(stores.activeTrip);
   resetStore(stores.pendingTrips);
 }
