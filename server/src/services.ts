@@ -23,11 +23,13 @@ import {
 } from './features/providers/repository.js';
 import { createPushService, type PushService } from './features/push/service.js';
 import { createTripRepository, type TripRepository } from './features/trips/repository.js';
+import { createDeletionService, type DeletionService } from './features/users/deletion-service.js';
 import { createUserRepository, type UserRepository } from './features/users/repository.js';
 
 /** What routes call. A feature with no rules exposes its repository directly. */
 export interface Services {
   users: UserRepository;
+  deletion: DeletionService;
   codes: CodeService;
   sessions: SessionService;
   events: EventService;
@@ -57,6 +59,7 @@ export function createServices(dependencies: Dependencies): Services {
 
   return {
     users,
+    deletion: createDeletionService(dependencies, incidents, events),
     codes: createCodeService(dependencies),
     sessions: createSessionService(dependencies, users),
     events,

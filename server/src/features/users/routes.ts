@@ -4,7 +4,7 @@ import type { ApiRequest, ApiResponse } from '../../http/operation.js';
 import { normalizeLine } from '../../lib/text.js';
 import type { Services } from '../../services.js';
 
-export function createUserRoutes({ users }: Services): Router {
+export function createUserRoutes({ users, deletion }: Services): Router {
   const router = Router();
 
   router.get('/me', (_request, response: ApiResponse<'getCurrentUser'>) => {
@@ -19,6 +19,11 @@ export function createUserRoutes({ users }: Services): Router {
       response.json(users.getUser(id));
     },
   );
+
+  router.delete('/me', async (_request, response: ApiResponse<'deleteAccount'>) => {
+    await deletion.deleteAccount(response.locals.user);
+    response.status(204).end();
+  });
 
   return router;
 }

@@ -1,0 +1,9 @@
+export function createFakePushSender() {
+    const messages = [];
+    return {
+        messages,
+        async sendPush(message) {
+            messages.push(message);
+        },
+    };
+}

@@ -1,0 +1,16 @@
+import { addMonths } from 'date-fns';
+import { Router } from 'express';
+import { z } from 'zod';
+import { getCaller } from './caller.js';
+const grantSchema = z.object({ planId: z.enum(['individual', 'family']), active: z.boolean() });
+export function createBillingRoutes(services, clock) {
+    const router = Router();
+    // Grants the caller a plan for one month, or makes it lapse now.
+    router.put('/entitlement', (request, response) => {
+        const { id } = getCaller(services, request);
+        const { planId, active } = grantSchema.parse(request.body);
+        services.plans.grantPlan(id, planId, addMonths(clock.now(), active ? 1 : 0));
+        response.json(services.plans.getEntitlement(id));
+    });
+    return router;
+}

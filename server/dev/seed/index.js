@@ -1,0 +1,16 @@
+import { SEED_ACCOUNTS, seedAccounts } from './accounts.js';
+import { seedClaims } from './claims.js';
+import { seedFamily } from './family.js';
+import { seedMedicalIds } from './medical-ids.js';
+import { seedProviders } from './providers.js';
+/** Adds the test logins and their data, unless the database already has them. */
+export async function seedDatabase(services, clock) {
+    if (services.users.findUserByPhone(SEED_ACCOUNTS.agent.phone)) {
+        return;
+    }
+    const users = seedAccounts(services, clock);
+    seedFamily(services, users);
+    seedMedicalIds(services, users);
+    seedProviders(services);
+    await seedClaims(services, clock, users);
+}

@@ -1,0 +1,4 @@
+import { postToGateway } from './gateway.js';
+export function createGatewaySmsSender(gateway) {
+    return { sendSms: (message) => postToGateway(gateway, message) };
+}
