@@ -13,6 +13,8 @@ import type { SensorMode, SensorSource } from './sensor-source';
 
 const ACCELEROMETER_INTERVAL_MS = 10;
 const BATCH_INTERVAL_MS = 1000;
+/** Two batches' worth. Reaching it means that the batch timer has stalled. */
+const MAX_MEASUREMENT_COUNT = 200;
 
 /** Call it while the entry file loads: expo-task-manager unregisters a task that is undefined. */
 export function createIosSensorSource(deviceModule: IosDeviceModule): SensorSource {
@@ -32,6 +34,8 @@ export function createIosSensorSource(deviceModule: IosDeviceModule): SensorSour
 
   function emitBatch(activity?: Activity): void {
     const { monotonicMs, uptimeMs } = deviceModule.readClocks();
+    // expo-sensors emits from a concurrent queue, and the detector drops a late sample.
+    measurements.sort((first, second) => first.timestamp - second.timestamp);
     const batch: SensorBatch = {
       timeMs: monotonicMs,
       accelerations: measurements
@@ -66,9 +70,16 @@ export function createIosSensorSource(deviceModule: IosDeviceModule): SensorSour
     }
   }
 
+  function handleMeasurement(measurement: AccelerometerMeasurement): void {
+    measurements.push(measurement);
+    if (measurements.length >= MAX_MEASUREMENT_COUNT) {
+      emitBatch();
+    }
+  }
+
   function startAccelerometer(): Unsubscribe {
     Accelerometer.setUpdateInterval(ACCELEROMETER_INTERVAL_MS);
-    const subscription = Accelerometer.addListener((measurement) => measurements.push(measurement));
+    const subscription = Accelerometer.addListener(handleMeasurement);
     return () => {
       subscription.remove();
       measurements.length = 0;
