@@ -47,8 +47,14 @@ export function createGeofence(onExit: () => Promise<void>): Geofence {
         return;
       }
       const region = { latitude: fix.lat, longitude: fix.lng, radius: computeRadiusM(fix) };
-      await Location.startGeofencingAsync(TASK_NAME, [{ ...region, identifier: 'lastPosition' }]);
+      // Set before the await, so that it cannot overwrite the reset by an exit or removeRegion.
       centre = fix;
+      try {
+        await Location.startGeofencingAsync(TASK_NAME, [{ ...region, identifier: 'lastPosition' }]);
+      } catch (error) {
+        centre = null;
+        throw error;
+      }
     },
     async removeRegion() {
       centre = null;

@@ -24,6 +24,11 @@ export interface LocationUpdates {
   setMode(mode: SensorMode): Promise<void>;
 }
 
+/** The registration outlives the process. */
+export function hasLocationTask(): Promise<boolean> {
+  return Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+}
+
 export function createLocationUpdates(
   onLocations: (locations: Location.LocationObject[]) => void,
   onFailure: (error: Error) => void,
@@ -45,7 +50,7 @@ export function createLocationUpdates(
           // The native default is true, although the documented one is false.
           pausesUpdatesAutomatically: false,
         });
-      } else if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+      } else if (await hasLocationTask()) {
         await Location.stopLocationUpdatesAsync(TASK_NAME);
       }
     },

@@ -10,6 +10,8 @@ export interface LocationPermission {
   state: PermissionState;
 }
 
+export const ALWAYS_PERMISSION: LocationPermission = { access: 'always', state: 'granted' };
+
 // expo-location reports approximate location as granted.
 function isPrecise({ ios, android }: Location.LocationPermissionResponse): boolean {
   return ios?.accuracy === 'full' || android?.accuracy === 'fine';
@@ -27,7 +29,7 @@ export async function getLocationPermission(): Promise<LocationPermission> {
   if (!background.granted) {
     return { access: 'whileUsing', state: background.canAskAgain ? 'requestable' : 'blocked' };
   }
-  return { access: 'always', state: 'granted' };
+  return ALWAYS_PERMISSION;
 }
 
 // iOS offers "always" once and ignores later requests, but expo-location forgets at each launch

@@ -1,4 +1,5 @@
 import type { PermissionResponse } from 'expo';
+import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
@@ -6,10 +7,11 @@ import * as Notifications from 'expo-notifications';
 import type { PermissionName, PermissionState, PermissionStatus } from '@/lib/device-status';
 
 import type { DeviceModule } from '../../modules/siyeza-device';
+import { hasLocationTask } from './ios-location-updates';
 import type { Lifecycle } from './lifecycle';
 import {
+  ALWAYS_PERMISSION,
   getLocationPermission,
-  type LocationPermission,
   requestLocationPermission,
 } from './location-permission';
 
@@ -30,7 +32,6 @@ function toPermissionState({ status, granted, canAskAgain }: PermissionResponse)
 
 export function createPermissions(deviceModule: DeviceModule, lifecycle: Lifecycle): Permissions {
   const androidModule = deviceModule.platform === 'android' ? deviceModule : null;
-  let location: LocationPermission | undefined;
 
   const requests: Record<PermissionName, () => Promise<unknown>> = {
     location: () => requestLocationPermission(lifecycle),
@@ -48,17 +49,17 @@ export function createPermissions(deviceModule: DeviceModule, lifecycle: Lifecyc
     }
     return {
       sms: toPermissionState(await androidModule.getSmsPermission()),
-      batteryOptimization: (await androidModule.isBatteryOptimized()) ? 'requestable' : 'granted',
+      batteryOptimization: (await isBatteryOptimizationEnabledAsync()) ? 'requestable' : 'granted',
     };
   }
 
   async function getStatus(): Promise<PermissionStatus> {
     const areLocationServicesEnabled = await Location.hasServicesEnabledAsync();
     // With location services off, iOS reports every app as denied. Believing it would remove the
-    // wake-ups that resume detection, so the last reading stands.
-    if (!location || androidModule || areLocationServicesEnabled) {
-      location = await getLocationPermission();
-    }
+    // wake-ups that resume detection, so a registered task stands for the earlier grant.
+    const isGrantHidden =
+      !androidModule && !areLocationServicesEnabled && (await hasLocationTask());
+    const location = isGrantHidden ? ALWAYS_PERMISSION : await getLocationPermission();
     const isActivityRecognitionAvailable = await deviceModule.isActivityRecognitionAvailable();
     return {
       locationAccess: location.access,
