@@ -1,4 +1,0 @@
-import { postToGateway } from './gateway.js';
-export function createGatewaySmsSender(gateway) {
-    return { sendSms: (message) => postToGateway(gateway, message) };
-}
