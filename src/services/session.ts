@@ -9,6 +9,7 @@ import {
 import { logFailure, runDetached } from '@/lib/logging';
 import { isDriver, isStaff } from '@/lib/roles';
 import { resetUserStores } from '@/stores';
+import { startOnboarding } from '@/stores/onboarding';
 import { removeEntries } from '@/stores/upload-queue';
 
 import type { ServiceContext } from './context';
@@ -59,6 +60,7 @@ export function createSessionService(context: ServiceContext): SessionService {
     const { token, user } = await createSession(api, phone, code);
     if (stores.session.getState().user?.id !== user.id) {
       clearUserData();
+      startOnboarding(stores.onboarding);
     }
     await transport.setToken(token);
     stores.session.setState({ user, needsSignIn: false });
