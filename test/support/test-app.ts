@@ -50,6 +50,7 @@ export async function createTestApp({
     'GET /me': user,
     'GET /me/entitlement': entitlement,
     'GET /me/incidents': [],
+    'GET /claims': [],
     'GET /trips': { items: [], nextCursor: null },
     'GET /family': { memberLimit: 5, sentInvites: [], receivedInvites: [] },
     'PUT /incidents/{id}': ({ id }) => buildIncident({ id }),
