@@ -19,6 +19,7 @@ const getInputClasses = tva({
   variants: {
     isInvalid: { true: 'border-error', false: 'border-outline focus:border-primary' },
     isMultiline: { true: 'min-h-28' },
+    hasTrailing: { true: 'pr-14' },
   },
 });
 
@@ -27,9 +28,18 @@ export interface InputProps extends NativeInputProps {
   hint?: string;
   /** Replaces the hint. */
   error?: string;
+  /** An IconButton inside the field. */
+  trailing?: ReactNode;
 }
 
-export function Input({ label, hint, error, className, ...props }: InputProps): ReactNode {
+export function Input({
+  label,
+  hint,
+  error,
+  trailing,
+  className,
+  ...props
+}: InputProps): ReactNode {
   const palette = usePalette();
   const isInvalid = error !== undefined;
   return (
@@ -37,14 +47,24 @@ export function Input({ label, hint, error, className, ...props }: InputProps): 
       <Text variant="caption" weight="semibold">
         {label}
       </Text>
-      <BaseInputField
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        placeholderTextColor={palette.muted}
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={getInputClasses({ isInvalid, isMultiline: props.multiline, class: className })}
-        {...props}
-      />
+      <View className="justify-center">
+        <BaseInputField
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={palette.muted}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={getInputClasses({
+            isInvalid,
+            isMultiline: props.multiline,
+            hasTrailing: trailing !== undefined,
+            class: className,
+          })}
+          // react-native-web ignores submitBehavior.
+          blurOnSubmit={props.submitBehavior === 'submit' ? false : undefined}
+          {...props}
+        />
+        {trailing ? <View className="absolute right-1">{trailing}</View> : null}
+      </View>
       {isInvalid ? (
         <Text role="alert" aria-live="polite" variant="caption" color="error">
           {error}
