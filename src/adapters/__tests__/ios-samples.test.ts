@@ -1,6 +1,5 @@
-import { buildLocation, buildMotionActivity } from '@test/support/native-fixtures';
-
 import { toAccelerationSample, toActivity, toLocationFix } from '../ios-samples';
+import { buildLocation, buildMotionActivity } from './fixtures';
 
 it('converts an acceleration from uptime in seconds to monotonic milliseconds', () => {
   const sample = toAccelerationSample({ x: 4, y: -2, z: -1, timestamp: 12.5 }, 60_000);

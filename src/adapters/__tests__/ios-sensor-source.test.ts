@@ -1,10 +1,10 @@
-import { buildLocation, buildMotionActivity } from '@test/support/native-fixtures';
 import { EventEmitter } from 'expo';
 import * as Location from 'expo-location';
 import { Accelerometer } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
 
 import { createIosSensorSource } from '../ios-sensor-source';
+import { buildLocation, buildMotionActivity } from './fixtures';
 
 jest.mock('expo-location');
 jest.mock('expo-sensors');

@@ -1,10 +1,10 @@
-import { BLOCKED, DENIED_ONCE, GRANTED, UNDETERMINED } from '@test/support/native-fixtures';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 
 import { addListener } from '@/lib/subscription';
 
 import { getLocationPermission, requestLocationPermission } from '../location-permission';
+import { BLOCKED, DENIED_ONCE, GRANTED, UNDETERMINED } from './fixtures';
 
 jest.mock('expo-linking');
 jest.mock('expo-location');

@@ -1,4 +1,3 @@
-import { INCIDENT_ID } from '@test/support/builders';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -10,6 +9,7 @@ jest.mock('expo-notifications');
 // jest-expo imitates Expo Go, where the import of expo-notifications logs a warning.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
+const INCIDENT_ID = 'incident-1';
 const KINDS = ['crashAlert', 'deliveryStatus', 'detectionStatus'];
 const CONTENT = { title: 'Title', body: 'Body', incidentId: INCIDENT_ID };
 const { t } = createI18n();

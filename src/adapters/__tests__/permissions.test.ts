@@ -1,10 +1,10 @@
-import { BLOCKED, DENIED_ONCE, GRANTED, UNDETERMINED } from '@test/support/native-fixtures';
 import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 
 import { createPermissions } from '../permissions';
+import { BLOCKED, DENIED_ONCE, GRANTED, UNDETERMINED } from './fixtures';
 
 jest.mock('expo-battery');
 jest.mock('expo-linking');

@@ -1,7 +1,7 @@
-import { buildLocation, GRANTED, UNDETERMINED } from '@test/support/native-fixtures';
 import * as Location from 'expo-location';
 
 import { devicePositionSource } from '../position-source';
+import { buildLocation, GRANTED, UNDETERMINED } from './fixtures';
 
 jest.mock('expo-location');
 

@@ -1,7 +1,7 @@
-import { BLOCKED, GRANTED } from '@test/support/native-fixtures';
 import { sendSMSAsync } from 'expo-sms';
 
 import { createSmsSender } from '../sms-sender';
+import { BLOCKED, GRANTED } from './fixtures';
 
 jest.mock('expo-sms');
 

@@ -1,4 +1,4 @@
-// Values in the shapes that the Expo libraries return, for the adapters' tests.
+// Values in the shapes that the Expo libraries return.
 
 export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
