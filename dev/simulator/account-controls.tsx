@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { useStoreState } from '@/hooks/use-store-state';
 import { isDriver } from '@/lib/roles';
 import { extractCode } from '@/lib/validation/sign-in';
+import { endOnboarding } from '@/stores/onboarding';
 
 import type { DevServer } from '../dev-server';
 import { TEST_LOGINS } from '../test-logins';
@@ -17,15 +18,16 @@ interface LoginControlsProps {
   onClose(): void;
 }
 
-/** Signs in through the real routes, with the code from the fake SMS. */
+/** Signs in through the real routes, with the code from the fake SMS, and skips onboarding. */
 export function LoginControls({ devServer, onClose }: LoginControlsProps): ReactNode {
-  const { api, session } = useServices();
+  const { api, session, stores } = useServices();
   const currentPhone = useStoreState('session', ({ user }) => user?.phone);
   const signIn = useMutation({
     async mutationFn(phone: string) {
       await requestCode(api, phone);
       const message = (await devServer.listSms()).findLast(({ to }) => to === phone);
       await session.signIn(phone, extractCode(message?.body ?? ''));
+      endOnboarding(stores.onboarding);
     },
     onSuccess: onClose,
   });

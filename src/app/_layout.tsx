@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { useStoreState } from '@/hooks/use-store-state';
 import { isCountingDown } from '@/lib/incidents/queued-incident';
 import { isDriver, isStaff } from '@/lib/roles';
+import { isOnboardingActive } from '@/stores/onboarding';
 
 export { ErrorBoundary } from '@/components/common/error-boundary';
 
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactNode {
   const isPhone = useServices().phone !== null;
   const user = useStoreState('session', (state) => state.user);
   const needsSignIn = useStoreState('session', (state) => state.needsSignIn);
+  const isOnboarding = useStoreState('onboarding', isOnboardingActive);
   const countdownEntry = useStoreState('uploadQueue', ({ entries }) =>
     entries.find(isCountingDown),
   );
@@ -28,8 +30,11 @@ export default function RootLayout(): ReactNode {
       <View aria-hidden={countdownEntry !== undefined || call !== null} className="z-0 flex-1">
         <OverlayProvider>
           <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={isDriver(user) && isPhone}>
+            <Stack.Protected guard={isDriver(user) && isPhone && !isOnboarding}>
               <Stack.Screen name="(driver)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isDriver(user) && isPhone && isOnboarding}>
+              <Stack.Screen name="(onboarding)" />
             </Stack.Protected>
             <Stack.Protected guard={isDriver(user) && !isPhone}>
               <Stack.Screen name="phone-required" />

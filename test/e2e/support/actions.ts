@@ -38,8 +38,9 @@ export async function listSms(server) {
   return (await fetch(`${server.url}/dev/sms`)).json();
 }
 
-/** Signs in from the phone number screen, with the code from the newest SMS. */
+/** Signs in from the welcome screen, with the code from the newest SMS. */
 export async function signInWithCode(page, server, phone) {
+  await getButton(page, 'Get started').click();
   await page.getByLabel('Mobile number').fill(phone);
   await getButton(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();

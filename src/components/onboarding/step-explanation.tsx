@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+const COMPACT_MAX_HEIGHT = 740;
+
+interface StepExplanationProps {
+  icon: LucideIcon;
+  title: string;
+  /** The text under the title. */
+  children: ReactNode;
+}
+
+export function StepExplanation({ icon, title, children }: StepExplanationProps): ReactNode {
+  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  return (
+    <View className="grow items-center justify-center gap-3">
+      <View className={`rounded-full bg-primary-tint ${isCompact ? 'mb-1 p-6' : 'mb-4 p-9'}`}>
+        <View className={`bg-surface ${isCompact ? 'rounded-card p-4' : 'rounded-[28px] p-6'}`}>
+          <Icon icon={icon} color="primary" size={isCompact ? 40 : 56} />
+        </View>
+      </View>
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+      <Text color="muted" className="max-w-sm text-center">
+        {children}
+      </Text>
+    </View>
+  );
+}
