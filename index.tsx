@@ -5,7 +5,9 @@ import { randomUUID } from 'expo-crypto';
 import { createAndroidSensorSource } from '@/adapters/android-sensor-source';
 import { deviceBattery } from '@/adapters/battery';
 import { createOperatorBilling } from '@/adapters/billing';
+import { deviceCamera } from '@/adapters/camera';
 import { systemClock } from '@/adapters/clock';
+import { androidDatePicker, iosDatePicker } from '@/adapters/date-picker';
 import { systemDialer } from '@/adapters/dialer';
 import { createIosSensorSource } from '@/adapters/ios-sensor-source';
 import { createMmkvStorage } from '@/adapters/key-value-storage';
@@ -13,7 +15,10 @@ import { appLifecycle } from '@/adapters/lifecycle';
 import { createNetwork } from '@/adapters/network';
 import { createNotifier } from '@/adapters/notifier';
 import { createPermissions } from '@/adapters/permissions';
+import { devicePhotoFiles } from '@/adapters/photo-files';
+import { systemPhotoLibrary } from '@/adapters/photo-library';
 import { devicePositionSource } from '@/adapters/position-source';
+import { createPush } from '@/adapters/push';
 import { createSmsSender } from '@/adapters/sms-sender';
 import { createSoundPlayer } from '@/adapters/sound-player';
 import { createSecureTokenStorage } from '@/adapters/token-storage';
@@ -51,6 +56,11 @@ const services = createServices({
     positionSource: devicePositionSource,
     notifier: createNotifier(t),
     smsSender: createSmsSender(deviceModule, appLifecycle),
+    push: createPush(t),
+    camera: deviceCamera,
+    photoLibrary: systemPhotoLibrary,
+    photoFiles: devicePhotoFiles,
+    datePicker: deviceModule.platform === 'android' ? androidDatePicker : iosDatePicker,
     createBilling: createOperatorBilling,
     generateId: randomUUID,
   },

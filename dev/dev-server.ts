@@ -5,12 +5,20 @@ import { Platform } from 'react-native';
 import type { TokenStorage } from '@/adapters/token-storage';
 import type { Schemas } from '@/models';
 
+export interface SentPushMessage {
+  token: string;
+  title: string;
+  body: string;
+  data: { claimId: string };
+}
+
 /** A client of the server's /dev routes. Simulated airplane mode does not affect it. */
 export interface DevServer {
   url: string;
   /** Sends JSON to `/dev<path>` with the session token, and resolves with the JSON response. */
   sendRequest<Result>(method: string, path: string, body?: object): Promise<Result>;
   listSms(): Promise<{ to: string; body: string }[]>;
+  listPush(): Promise<SentPushMessage[]>;
   deliverSms(to: string, body: string): Promise<void>;
   setEntitlement(planId: Schemas['PlanId'], active: boolean): Promise<Schemas['Entitlement']>;
 }
@@ -42,6 +50,7 @@ export function createDevServer(tokenStorage: TokenStorage, url = getServerUrl()
     url,
     sendRequest,
     listSms: () => sendRequest('GET', '/sms'),
+    listPush: () => sendRequest('GET', '/push'),
     deliverSms: (to, body) => sendRequest('POST', '/sms', { to, body }),
     setEntitlement: (planId, active) => sendRequest('PUT', '/entitlement', { planId, active }),
   };

@@ -10,11 +10,13 @@ import { createSecureTokenStorage } from '@/adapters/token-storage';
 import { Root } from '@/root';
 import { createServices } from '@/services';
 
+import { createClaimFormAdapters } from './claim-form-adapters';
 import { createDevServer } from './dev-server';
 import { createSimulatedAdapters, createSimulatedPhoneAdapters } from './fakes';
 import { createFakeBilling } from './fakes/billing';
-import { BillingControls } from './simulator/billing-controls';
+import { startPushPolling } from './fakes/push';
 import { createFakeVoiceCall } from './fakes/voice-call';
+import { BillingControls } from './simulator/billing-controls';
 import { CallControls } from './simulator/call-controls';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
@@ -29,6 +31,7 @@ const devServer = createDevServer(tokenStorage, storage.getItem('devServerUrl') 
 const simulator = createSimulator(storage);
 const billing = createFakeBilling(devServer.setEntitlement);
 const voiceCall = createFakeVoiceCall(simulator.store, devServer, randomUUID());
+startPushPolling(simulator.store, devServer);
 
 const services = createServices({
   ...createSimulatedAdapters(simulator, fetch),
@@ -39,6 +42,7 @@ const services = createServices({
   soundPlayer: createSoundPlayer(),
   phone: {
     ...createSimulatedPhoneAdapters(simulator, devServer.deliverSms),
+    ...createClaimFormAdapters(simulator.store),
     createBilling: billing.createBilling,
     generateId: randomUUID,
   },

@@ -7,6 +7,7 @@ import { createFakeLifecycle } from './lifecycle';
 import { createFakeFetch, createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
 import { createFakePositionSource } from './position-source';
+import { createFakePush } from './push';
 
 /** The adapters that the simulator drives, for the dev entry and the tests. */
 export function createSimulatedAdapters(
@@ -31,7 +32,7 @@ export function createSimulatedPhoneAdapters(
   deliverSms: (to: string, body: string) => Promise<unknown>,
 ): Pick<
   PhoneAdapters,
-  'sensorSource' | 'notifier' | 'permissions' | 'positionSource' | 'battery' | 'smsSender'
+  'sensorSource' | 'notifier' | 'permissions' | 'positionSource' | 'battery' | 'smsSender' | 'push'
 > {
   const { store, sensorSource, notifier } = simulator;
   return {
@@ -39,6 +40,7 @@ export function createSimulatedPhoneAdapters(
     notifier,
     permissions: createFakePermissions(store),
     positionSource: createFakePositionSource(simulator),
+    push: createFakePush(store),
     battery: {
       getStatus: async () => store.getState().battery,
       onChange: (listener) => subscribeToValue(store, 'battery', listener),

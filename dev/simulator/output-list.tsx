@@ -30,6 +30,37 @@ export function SmsList({ devServer }: { devServer: DevServer }): ReactNode {
   ) : null;
 }
 
+interface PushListProps {
+  simulator: Simulator;
+  onClose(): void;
+}
+
+/** The push notifications that this device has received. Pressing one taps it. */
+export function PushList({ simulator: { store }, onClose }: PushListProps): ReactNode {
+  const messages = useStore(store, (state) => state.pushMessages);
+
+  function tapNotification(claimId: string): void {
+    store.setState({ tappedClaimId: claimId, isLocked: false });
+    onClose();
+  }
+
+  return messages.length > 0 ? (
+    <ListGroup title="Latest push notifications">
+      {messages
+        .slice(-VISIBLE_MESSAGE_COUNT)
+        .reverse()
+        .map(({ title, body, data }, index) => (
+          <ListRow
+            key={index}
+            title={title}
+            subtitle={body}
+            onPress={() => tapNotification(data.claimId)}
+          />
+        ))}
+    </ListGroup>
+  ) : null;
+}
+
 /** What the app has passed to the phone's notification centre and dialler. */
 export function PhoneOutputList({
   simulator: { store, notifier },

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { CameraPermission } from '@/adapters/camera';
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
 import type { NotificationContent, NotificationKind } from '@/adapters/notifier';
 import type { SensorMode } from '@/adapters/sensor-source';
@@ -7,21 +8,29 @@ import type { BatteryStatus, PermissionStatus } from '@/lib/device-status';
 import type { SmsResult } from '@/lib/incidents/queued-incident';
 import { createPersistedStore } from '@/stores/persisted-store';
 
+import type { SentPushMessage } from '../dev-server';
+
 /** The simulated phone. The simulator sets its conditions, and the fakes record their output. */
 export interface SimulatorState {
   clockOffsetMs: number;
   isOnline: boolean;
   isLocked: boolean;
   permissions: PermissionStatus;
+  cameraPermission: CameraPermission;
   /** How the user answers a system permission prompt. */
   promptResponse: 'granted' | 'blocked';
   battery: BatteryStatus;
   hasSensorFault: boolean;
   smsResult: SmsResult;
+  /** The claim of a tapped push notification, until the app receives the tap. */
+  tappedClaimId: string | null;
 
   sensorMode: SensorMode;
   notifications: Partial<Record<NotificationKind, NotificationContent>>;
   dialedNumbers: string[];
+  pushToken: string | null;
+  /** Oldest first. */
+  pushMessages: SentPushMessage[];
 }
 
 export type SimulatorStore = StoreApi<SimulatorState>;
@@ -49,13 +58,17 @@ export function createSimulatorStore(storage: KeyValueStorage): SimulatorStore {
       isOnline: true,
       isLocked: false,
       permissions: GRANTED_PERMISSIONS,
+      cameraPermission: 'requestable',
       promptResponse: 'granted',
       battery: { levelPercent: 80, isCharging: false },
       hasSensorFault: false,
       smsResult: 'sent',
+      tappedClaimId: null,
       sensorMode: 'off',
       notifications: {},
       dialedNumbers: [],
+      pushToken: null,
+      pushMessages: [],
     },
   });
 }

@@ -2,7 +2,9 @@ import type { AppConfig } from '@/lib/app-config';
 
 import type { Battery } from './battery';
 import type { BillingFactory } from './billing';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
+import type { DatePicker } from './date-picker';
 import type { Dialer } from './dialer';
 import type { Fetch } from './http';
 import type { KeyValueStorage } from './key-value-storage';
@@ -10,7 +12,10 @@ import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
+import type { PhotoFiles } from './photo-files';
+import type { PhotoLibrary } from './photo-library';
 import type { PositionSource } from './position-source';
+import type { Push } from './push';
 import type { SensorSource } from './sensor-source';
 import type { SmsSender } from './sms-sender';
 import type { SoundPlayer } from './sound-player';
@@ -25,6 +30,11 @@ export interface PhoneAdapters {
   positionSource: PositionSource;
   notifier: Notifier;
   smsSender: SmsSender;
+  push: Push;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  photoFiles: PhotoFiles;
+  datePicker: DatePicker;
   createBilling: BillingFactory;
   generateId(): string;
 }

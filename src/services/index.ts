@@ -13,6 +13,8 @@ import type { RunningService, ServiceContext } from './context';
 import { createDeliveryService, type DeliveryService } from './delivery/delivery-service';
 import { createDetectionService, type DetectionService } from './detection/detection-service';
 import { createDeviceService, type DeviceService } from './device';
+import { createDocumentUploadService, type DocumentUploadService } from './document-uploads';
+import { createPushService, type PushService } from './push';
 import { startServerEvents } from './server-events';
 import { createSessionService, type SessionService } from './session';
 import { startTripUpload } from './trip-upload';
@@ -22,6 +24,8 @@ export interface PhoneServices extends PhoneAdapters, RunningService {
   device: DeviceService;
   delivery: DeliveryService;
   detection: DetectionService;
+  documentUploads: DocumentUploadService;
+  pushMessages: PushService;
 }
 
 export interface Services extends ServiceContext, RunningService {
@@ -40,13 +44,17 @@ function createPhoneServices(
   const delivery = createDeliveryService(context);
   const detection = createDetectionService(context, delivery);
   const device = createDeviceService(context);
+  const documentUploads = createDocumentUploadService(context);
+  const pushMessages = createPushService(context);
   const stop = combineSubscriptions(
     delivery.stop,
     detection.stop,
     device.stop,
+    documentUploads.stop,
+    pushMessages.stop,
     startTripUpload(context),
   );
-  return { ...adapters, billing, device, delivery, detection, stop };
+  return { ...adapters, billing, device, delivery, detection, documentUploads, pushMessages, stop };
 }
 
 /** Creates and starts everything that outlives a screen. An entry point calls it once. */

@@ -9,6 +9,7 @@ import { createSessionStore } from '@/stores/session';
 import { createSimulatedAdapters, createSimulatedPhoneAdapters } from '../../dev/fakes';
 import { createSimulator } from '../../dev/simulator/simulator';
 import { buildEntitlement, buildIncident, buildUser } from './builders';
+import { createStubClaimAdapters } from './claim-adapters';
 import { API_URL, createStubServer } from './stub-server';
 
 export const FALLBACK_NUMBER = '+27825550911';
@@ -53,6 +54,7 @@ export async function createTestApp({
     'GET /claims': [],
     'GET /trips': { items: [], nextCursor: null },
     'GET /family': { memberLimit: 5, sentInvites: [], receivedInvites: [] },
+    'PUT /auth/sessions/current/push-token': () => undefined,
     'PUT /incidents/{id}': ({ id }) => buildIncident({ id }),
     'PUT /trips/{id}': ({ id, body }) => ({ ...body, id, crash: null }),
     ...routes,
@@ -60,8 +62,9 @@ export async function createTestApp({
   const simulator = createSimulator(createMemoryStorage());
   simulator.store.setState(device);
   const sentSms = [];
+  const simulatedAdapters = createSimulatedAdapters(simulator, server.fetch);
   const adapters = {
-    ...createSimulatedAdapters(simulator, server.fetch),
+    ...simulatedAdapters,
     config: { apiUrl: API_URL, fallbackNumber: FALLBACK_NUMBER },
     storage,
     tokenStorage,
@@ -73,6 +76,7 @@ export async function createTestApp({
     },
     phone: {
       ...createSimulatedPhoneAdapters(simulator, async (to, body) => sentSms.push({ to, body })),
+      ...createStubClaimAdapters(simulator.store, simulatedAdapters.fetch),
       createBilling: createOperatorBilling,
       generateId: randomUUID,
       ...phoneAdapterOverrides,
