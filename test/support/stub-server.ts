@@ -22,13 +22,10 @@ function createEventStream(signal) {
   let notifyReader = () => undefined;
 
   async function readChunk() {
-    if (chunks.length === 0) {
-      await Promise.race([
-        new Promise((resolve) => (notifyReader = resolve)),
-        rejectOnAbort(signal),
-      ]);
+    if (chunks.length === 0 && !signal.aborted) {
+      await new Promise((resolve) => (notifyReader = resolve));
     }
-    return { done: false, value: chunks.shift() };
+    return { done: signal.aborted, value: chunks.shift() };
   }
 
   function sendEvent(event) {
@@ -41,6 +38,7 @@ function createEventStream(signal) {
   const heartbeatTimer = setInterval(sendHeartbeat, 5000);
   const stopHeartbeats = () => clearInterval(heartbeatTimer);
   signal.addEventListener('abort', stopHeartbeats);
+  signal.addEventListener('abort', () => notifyReader());
   sendHeartbeat();
 
   const response = { status: 200, body: { getReader: () => ({ read: readChunk }) } };

@@ -45,9 +45,10 @@ function listDisabledReasons(conditions: DetectionConditions): DisabledReason[] 
   // Only the server ends an entitlement. expiresAt is not checked, because a renewal cannot
   // reach a phone that has no signal.
   if (!entitlement?.active) reasons.push(entitlement?.inactiveReason ?? 'entitlementUnknown');
+  // Listed before the permission, because iOS then reports every app's permission as denied.
+  if (!permissions.areLocationServicesEnabled) reasons.push('locationServicesOff');
   if (permissions.locationAccess === 'approximate') reasons.push('approximateLocation');
   else if (permissions.locationAccess !== 'always') reasons.push('locationPermission');
-  if (!permissions.areLocationServicesEnabled) reasons.push('locationServicesOff');
   if (conditions.isPaused) reasons.push('paused');
   const isBatteryLow = battery.levelPercent !== null && battery.levelPercent < LOW_BATTERY_PERCENT;
   if (isBatteryLow && !battery.isCharging) reasons.push('lowBattery');
