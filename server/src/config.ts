@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The database, uploads and backups hold medical data, so only their owner may read them. */
+export const PRIVATE_FILE_UMASK = 0o077;
+
 const secretSchema = z.string().min(32);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 

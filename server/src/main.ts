@@ -1,18 +1,20 @@
+import { mkdirSync } from 'node:fs';
+
 import { pino } from 'pino';
 
 import { systemClock } from './adapters/clock.js';
 import { createGatewayPushSender } from './adapters/push-sender.js';
 import { createGatewaySmsSender } from './adapters/sms-sender.js';
 import { createApp } from './app.js';
-import { environmentSchema, readEnvironment } from './config.js';
+import { environmentSchema, PRIVATE_FILE_UMASK, readEnvironment } from './config.js';
 import { openDatabase } from './database.js';
 import type { Dependencies } from './dependencies.js';
 import { startServer } from './start-server.js';
 
 const env = readEnvironment(environmentSchema);
 
-// The database and the uploads hold medical data, so only the server's own user may read them.
-process.umask(0o077);
+process.umask(PRIVATE_FILE_UMASK);
+mkdirSync(env.UPLOAD_DIRECTORY, { recursive: true });
 
 const dependencies: Dependencies = {
   config: {

@@ -1,7 +1,4 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
 import { add } from 'date-fns';
 import { pino } from 'pino';
@@ -12,6 +9,7 @@ import { createDevDependencies } from '../../dev/dependencies.js';
 import { SEED_ACCOUNTS, seedAccounts } from '../../dev/seed/accounts.js';
 import { seedProviders } from '../../dev/seed/providers.js';
 import { createApp } from '../../src/app.js';
+import { createTemporaryDirectory } from './temporary-directory.js';
 
 export const START_TIME = '2027-01-08T12:00:00.000Z';
 
@@ -34,7 +32,7 @@ function createTestClock() {
  * It has the seed accounts and providers; only `driver` has a plan.
  */
 export async function createTestServer() {
-  const uploadDirectory = mkdtempSync(path.join(tmpdir(), 'siyeza-test-'));
+  const uploadDirectory = createTemporaryDirectory();
   const logLines = [];
   const dependencies = {
     ...createDevDependencies(':memory:', uploadDirectory),
@@ -51,7 +49,6 @@ export async function createTestServer() {
   onTestFinished(() => {
     app.stopBackgroundWork();
     httpServer.close().closeAllConnections();
-    rmSync(uploadDirectory, { recursive: true, force: true });
   });
 
   /** Returns an authenticated client for a key of SEED_ACCOUNTS or an E.164 number. */

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { differenceInHours, differenceInMinutes } from 'date-fns';
 
 import type { Dependencies } from '../../dependencies.js';
+import { isStaff } from '../../lib/roles.js';
 import { hashToken } from '../../lib/secrets.js';
 import type { User } from '../../models.js';
 import type { UserRepository } from '../users/repository.js';
@@ -20,12 +21,8 @@ export interface SessionService {
   deleteSession(tokenHash: string): void;
 }
 
-function isStaff(user: User): boolean {
-  return user.role === 'agent' || user.role === 'claimsHandler';
-}
-
 export function createSessionService(
-  { database, clock }: Dependencies,
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   users: UserRepository,
 ): SessionService {
   const sessions = createSessionRepository(database);

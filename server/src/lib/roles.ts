@@ -1,0 +1,5 @@
+import type { User } from '../models.js';
+
+export function isStaff(user: User): boolean {
+  return user.role === 'agent' || user.role === 'claimsHandler';
+}
