@@ -200,6 +200,7 @@ paths:
             application/json:
               schema:
                 type: array
+                maxItems: 2
                 items: { $ref: '#/components/schemas/Plan' }
         default: { $ref: '#/components/responses/Problem' }
 
