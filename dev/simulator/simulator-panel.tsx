@@ -12,7 +12,7 @@ import type { DevServer } from '../dev-server';
 import { LoginControls, PlanControls } from './account-controls';
 import { DeviceControls } from './device-controls';
 import { DriveControls } from './drive-controls';
-import { PhoneOutputList, SmsList } from './output-list';
+import { PhoneOutputList, PushList, SmsList } from './output-list';
 import type { Simulator } from './simulator';
 
 interface SimulatorPanelProps {
@@ -42,6 +42,7 @@ export function SimulatorPanel({ simulator, devServer, children }: SimulatorPane
         </Pressable>
         {isOpen ? (
           <Sheet title="Simulator" onClose={closePanel}>
+            <PushList simulator={simulator} onClose={closePanel} />
             {isDriverSignedIn ? <DriveControls simulator={simulator} onClose={closePanel} /> : null}
             <PhoneOutputList simulator={simulator} />
             <LoginControls devServer={devServer} onClose={closePanel} />

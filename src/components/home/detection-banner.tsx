@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePhoneServices, useServices } from '@/hooks/use-services';
-import type { DisabledReason, Limitation } from '@/lib/detection/status';
+import type { DetectionProblem } from '@/lib/detection/summary';
 import { runDetached } from '@/lib/logging';
-import type { Tone } from '@/lib/theme';
 
 import { Banner } from '../common/banner';
 
-type Cause = Exclude<DisabledReason, 'signedOut'> | Limitation;
-
 /** Says what stops or limits detection, with the one action that fixes it. */
-export function DetectionBanner({ cause, tone }: { cause: Cause; tone: Tone }): ReactNode {
+export function DetectionBanner({ cause, tone }: DetectionProblem): ReactNode {
   const { t } = useTranslation();
   const { stores, session } = useServices();
   const { device, detection, permissions } = usePhoneServices();

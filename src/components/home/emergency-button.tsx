@@ -46,7 +46,7 @@ export function EmergencyButton({ size, onActivate }: EmergencyButtonProps): Rea
   }
 
   return (
-    <View className="items-center gap-2">
+    <View className="items-center gap-2 py-2">
       <ProgressRing
         progress={progress}
         size={size}

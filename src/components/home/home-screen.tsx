@@ -1,15 +1,20 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { useOpenIncidentId } from '@/hooks/use-own-incidents';
 import { usePhoneServices, useServices } from '@/hooks/use-services';
+import { useStoreState } from '@/hooks/use-store-state';
+import { summarizeDetection } from '@/lib/detection/summary';
 
 import { SignInBanner } from '../auth/sign-in-banner';
-import { SignOutSheet } from '../auth/sign-out-sheet';
 import { Screen } from '../common/screen';
 import { IconButton } from '../ui/button';
+import { DetectionBanner } from './detection-banner';
 import { EmergencyButton } from './emergency-button';
+import { HomeLinks } from './home-links';
 import { OpenIncidentBanner } from './open-incident-banner';
 import { StatusCard } from './status-card';
 
@@ -20,7 +25,18 @@ export function HomeScreen(): ReactNode {
   const { session, calls } = useServices();
   const { delivery } = usePhoneServices();
   const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const status = useStoreState('detection', (state) => state.status);
+  const isDriving = useStoreState('detection', ({ tripReadout }) => tripReadout !== null);
+  const needsSignIn = useStoreState('session', (state) => state.needsSignIn);
+  const incidentId = useOpenIncidentId();
+  const summary = status && summarizeDetection(status, isDriving);
+
+  // Most urgent first. Only one fits above the Emergency button.
+  const [firstBanner, ...otherBanners] = [
+    incidentId && <OpenIncidentBanner key="incident" incidentId={incidentId} />,
+    needsSignIn && <SignInBanner key="signIn" />,
+    summary?.problem && <DetectionBanner key="detection" {...summary.problem} />,
+  ].filter(Boolean);
 
   return (
     <Screen
@@ -28,29 +44,19 @@ export function HomeScreen(): ReactNode {
       onRefresh={session.refreshAccount}
       headerAction={
         <IconButton
-          icon={LogOut}
-          label={t('auth.signOut.action')}
-          onPress={() => setIsSigningOut(true)}
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => router.push('/settings')}
         />
       }
     >
-      {/* The fixed height keeps the Emergency button in one position in every state. */}
-      <View className="h-48">
-        <ScrollView
-          nestedScrollEnabled
-          alwaysBounceVertical={false}
-          contentContainerClassName="gap-2"
-        >
-          <OpenIncidentBanner />
-          <SignInBanner />
-          <StatusCard />
-        </ScrollView>
-      </View>
+      <StatusCard summary={summary} banner={firstBanner} />
       <EmergencyButton
-        size={isCompact ? 184 : 212}
+        size={isCompact ? 184 : 220}
         onActivate={() => calls.callCentre(delivery.reportEmergency())}
       />
-      {isSigningOut ? <SignOutSheet onClose={() => setIsSigningOut(false)} /> : null}
+      {otherBanners}
+      <HomeLinks />
     </Screen>
   );
 }

@@ -3,14 +3,11 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenIncidentId } from '@/hooks/use-own-incidents';
-
 import { Banner } from '../common/banner';
 
-export function OpenIncidentBanner(): ReactNode {
+export function OpenIncidentBanner({ incidentId }: { incidentId: string }): ReactNode {
   const { t } = useTranslation();
-  const incidentId = useOpenIncidentId();
-  return incidentId ? (
+  return (
     <Banner
       tone="error"
       icon={Siren}
@@ -20,5 +17,5 @@ export function OpenIncidentBanner(): ReactNode {
         onPress: () => router.push(`/incident/${incidentId}`),
       }}
     />
-  ) : null;
+  );
 }

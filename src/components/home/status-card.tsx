@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CarFront from 'lucide-react-native/icons/car-front';
-import Check from 'lucide-react-native/icons/check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -9,118 +8,72 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStoreState } from '@/hooks/use-store-state';
-import type { DisabledReason, Limitation } from '@/lib/detection/status';
-import type { Tone } from '@/lib/theme';
+import type { DetectionSummary } from '@/lib/detection/summary';
 
 import { LoadingState } from '../common/query-content';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { DetectionBanner } from './detection-banner';
-import { TripMetrics } from './trip-metrics';
+import { IdleFacts } from './idle-facts';
+import { TripMetrics, TripMetricsLine } from './trip-metrics';
 
-interface StatusHeadingProps {
-  icon: LucideIcon;
-  tone: Tone | 'brand';
-  title: string;
-  subtitle: string;
+// Every state fits this height, so the Emergency button below keeps one position.
+const CARD_CLASSES = 'min-h-[184px] justify-evenly gap-3 py-3';
+
+const ICONS: Record<DetectionSummary['state'], LucideIcon> = {
+  idle: ShieldCheck,
+  driving: CarFront,
+  paused: CirclePause,
+  off: ShieldOff,
+};
+
+interface StatusCardProps {
+  /** Null until the device's status has been read. */
+  summary: DetectionSummary | null;
+  /** Replaces the details under the heading. */
+  banner: ReactNode;
 }
 
-function StatusHeading({ icon, tone, title, subtitle }: StatusHeadingProps): ReactNode {
-  const isOnBrand = tone === 'brand';
-  return (
-    <View aria-live="polite" className="flex-row items-center gap-3">
-      <Icon icon={icon} color={isOnBrand ? 'brand-accent' : tone} size={36} />
-      <View className="flex-1">
-        <Text role="heading" variant="heading" color={isOnBrand ? 'white' : 'foreground'}>
-          {title}
-        </Text>
-        <Text variant="caption" color={isOnBrand ? 'brand-muted' : 'muted'}>
-          {subtitle}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-function IdleFacts(): ReactNode {
+/** Teal only while detection works without a limitation. */
+export function StatusCard({ summary, banner }: StatusCardProps): ReactNode {
   const { t } = useTranslation();
-  const planId = useStoreState('session', ({ entitlement }) => entitlement?.planId);
-  const facts = [t('home.status.gpsOff'), t(`home.status.planActive.${planId ?? 'individual'}`)];
+  if (!summary) {
+    return (
+      <Card className={CARD_CLASSES}>
+        <LoadingState />
+      </Card>
+    );
+  }
+  const { state, problem } = summary;
+  const isLimited = problem !== null && (state === 'idle' || state === 'driving');
+
   return (
-    <View className="gap-2">
-      {facts.map((fact) => (
-        <View key={fact} className="flex-row items-center gap-2">
-          <Icon icon={Check} color="brand-accent" size={18} />
-          <Text color="white" className="flex-1">
-            {fact}
+    <Card className={problem ? CARD_CLASSES : `${CARD_CLASSES} border-brand bg-brand`}>
+      <View className="flex-row items-center gap-3">
+        <Icon
+          icon={isLimited ? ShieldAlert : ICONS[state]}
+          color={problem?.tone ?? 'brand-accent'}
+          size={36}
+        />
+        <View className="flex-1">
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            color={problem ? 'foreground' : 'white'}
+          >
+            {t(`home.status.${state}.title`)}
+          </Text>
+          <Text variant="caption" color={problem ? 'muted' : 'brand-muted'}>
+            {state === 'driving' && banner ? (
+              <TripMetricsLine />
+            ) : (
+              t(isLimited ? 'home.status.limited' : `home.status.${state}.subtitle`)
+            )}
           </Text>
         </View>
-      ))}
-    </View>
-  );
-}
-
-function WorkingCard({ isDriving }: { isDriving: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const state = isDriving ? 'driving' : 'idle';
-  return (
-    <Card className="gap-4 border-brand bg-brand">
-      <StatusHeading
-        icon={isDriving ? CarFront : ShieldCheck}
-        tone="brand"
-        title={t(`home.status.${state}.title`)}
-        subtitle={t(`home.status.${state}.subtitle`)}
-      />
-      {isDriving ? <TripMetrics isOnBrand /> : <IdleFacts />}
+      </View>
+      {banner ?? (state === 'driving' ? <TripMetrics /> : <IdleFacts />)}
     </Card>
   );
-}
-
-function LimitedCard({ cause, isDriving }: { cause: Limitation; isDriving: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const tone = cause === 'sensorFailure' || cause === 'motionPermission' ? 'error' : 'warning';
-  return (
-    <Card className="gap-3">
-      <StatusHeading
-        icon={ShieldAlert}
-        tone={tone}
-        title={t(isDriving ? 'home.status.driving.title' : 'home.status.idle.title')}
-        subtitle={t('home.status.limited')}
-      />
-      <DetectionBanner cause={cause} tone={tone} />
-      {isDriving ? <TripMetrics isOnBrand={false} /> : null}
-    </Card>
-  );
-}
-
-function DisabledCard({ cause }: { cause: Exclude<DisabledReason, 'signedOut'> }): ReactNode {
-  const { t } = useTranslation();
-  const state = cause === 'paused' || cause === 'lowBattery' ? 'paused' : 'off';
-  const tone = state === 'paused' ? 'warning' : 'error';
-  return (
-    <Card className="gap-3">
-      <StatusHeading
-        icon={state === 'paused' ? CirclePause : ShieldOff}
-        tone={tone}
-        title={t(`home.status.${state}.title`)}
-        subtitle={t(`home.status.${state}.subtitle`)}
-      />
-      <DetectionBanner cause={cause} tone={tone} />
-    </Card>
-  );
-}
-
-/** Teal only while detection works without a limitation. Otherwise it shows the first cause. */
-export function StatusCard(): ReactNode {
-  const status = useStoreState('detection', (state) => state.status);
-  const isDriving = useStoreState('detection', ({ tripReadout }) => tripReadout !== null);
-  const disabledReason = status?.disabledReasons[0];
-  const limitation = status?.limitations[0];
-
-  if (!status || disabledReason === 'signedOut') return <LoadingState />;
-  if (disabledReason) return <DisabledCard cause={disabledReason} />;
-  if (limitation) return <LimitedCard cause={limitation} isDriving={isDriving} />;
-  return <WorkingCard isDriving={isDriving} />;
 }

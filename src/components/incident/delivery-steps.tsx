@@ -65,7 +65,7 @@ interface DeliveryStepsProps {
 export function DeliverySteps({ entry, incident, nowMs }: DeliveryStepsProps): ReactNode {
   const { t } = useTranslation();
   const type = entry?.type ?? incident?.type ?? 'crash';
-  const occurredAt = entry?.occurredAtMs ?? incident?.occurredAt ?? nowMs;
+  const occurredAt = incident?.occurredAt ?? entry?.occurredAtMs ?? nowMs;
   const isReceived = incident !== undefined || (entry !== undefined && !isUnsent(entry));
 
   return (
