@@ -127,10 +127,15 @@ describe('claim', () => {
     return (await handler.get(`/claims/${account.claim.id}`).expect(200)).body;
   }
 
-  it('keeps its date, place, injuries, status and incident', async () => {
-    const { accidentDate, place, injuries, status, incidentId } = account.claim;
+  it('keeps its date, injuries, status and incident', async () => {
+    const { accidentDate, injuries, status, incidentId } = account.claim;
     await deleteAccount();
-    expect(await getClaim()).toMatchObject({ accidentDate, place, injuries, status, incidentId });
+    expect(await getClaim()).toMatchObject({ accidentDate, injuries, status, incidentId });
+  });
+
+  it('keeps its place, with coordinates rounded to two decimals', async () => {
+    await deleteAccount();
+    expect((await getClaim()).place).toBe('N1 km 12.5, -25.99, 28.13');
   });
 
   it('loses its user and documents', async () => {

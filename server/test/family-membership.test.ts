@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { openEventStream } from './support/event-stream.js';
@@ -9,7 +11,7 @@ import {
   postInviteResponse,
 } from './support/family.js';
 import { uploadIncident } from './support/incidents.js';
-import { createTestServer } from './support/test-server.js';
+import { createTestServer, START_TIME } from './support/test-server.js';
 
 const ACCOUNT_CHANGED = { type: 'accountChanged' };
 
@@ -73,6 +75,21 @@ describe('acceptance', () => {
     await acceptInvite();
     const { id } = await uploadIncident(member);
     expect((await owner.get(`/incidents/${id}`)).status).toBe(404);
+  });
+
+  it("does not show the owner the member's trip", async () => {
+    await acceptInvite();
+    const tripUrl = `/trips/${randomUUID()}`;
+    const times = { startedAt: START_TIME, endedAt: START_TIME };
+    const trip = { ...times, distanceKm: 1, maxSpeedKmh: 60, route: [], incidentId: null };
+    await member.put(tripUrl).send(trip).expect(200);
+    expect((await owner.get(tripUrl)).status).toBe(404);
+  });
+
+  it("does not show the owner the member's medical ID during an incident", async () => {
+    await acceptInvite();
+    const { id } = await uploadIncident(member);
+    expect((await owner.get(`/incidents/${id}/medical-id`)).status).toBe(403);
   });
 
   it('sends accountChanged to both sides', async () => {

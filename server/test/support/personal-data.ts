@@ -90,7 +90,8 @@ async function addTrip(client, incidentId) {
 }
 
 async function addDraftWithDocument(client, incidentId = null) {
-  const draft = await createDraft(client, { incidentId });
+  const place = `N1 km 12.5, ${PERSONAL_DATA.crashLat}, ${PERSONAL_DATA.crashLng}`;
+  const draft = await createDraft(client, { incidentId, place });
   const content = Buffer.concat([buildJpeg(), Buffer.from(PERSONAL_DATA.documentText)]);
   await postDocument(client, draft.id, content).expect(201);
   return draft;

@@ -38,7 +38,8 @@ const DELETION_STATEMENTS = [
    WHERE status IS NULL AND claim_id IN (SELECT id FROM claims WHERE user_id = @id)`,
   `UPDATE claim_events SET note = NULL
    WHERE claim_id IN (SELECT id FROM claims WHERE user_id = @id)`,
-  `UPDATE claims SET user_id = NULL WHERE user_id = @id`,
+  // The app fills in the place of a claim with its incident's coordinates.
+  `UPDATE claims SET user_id = NULL, place = round_coordinates(place) WHERE user_id = @id`,
 
   `UPDATE family_memberships SET ended_at = @time WHERE owner_id = @id AND ended_at IS NULL`,
   `DELETE FROM family_invites WHERE phone = @phone`,
@@ -49,7 +50,14 @@ const DELETION_STATEMENTS = [
   `DELETE FROM users WHERE id = @id`,
 ];
 
+/** 'Near -25.99471, 28.12634' becomes 'Near -25.99, 28.13'. */
+function roundCoordinates(text: string): string {
+  return text.replace(/\b\d{1,3}\.\d{3,}/g, (degrees) => Number(degrees).toFixed(2));
+}
+
 export function createDeletionRepository(database: Database): DeletionRepository {
+  database.function('round_coordinates', roundCoordinates);
+
   function prepareIdQuery(sql: string): (user: User) => string[] {
     const statement = database.prepare<[User], string>(sql).pluck();
     return (user) => statement.all(user);
