@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '@/components/common/app-providers';
 
@@ -10,15 +11,25 @@ export function advanceScreenTime(durationMs = 10) {
   return act(() => advanceTime(durationMs));
 }
 
-/** Renders the real routes at `url`. Takes the options of createTestApp and returns its result. */
+/**
+ * Renders the real routes at `url`. Takes the options of createTestApp and returns its result with
+ * `onRender`, a mock that is called for each React commit.
+ */
 export async function renderApp(url, options) {
   const app = await createTestApp(options);
+  const onRender = jest.fn();
   renderRouter('./src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={app.services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders services={app.services}>
+        <Profiler id="routes" onRender={onRender}>
+          {children}
+        </Profiler>
+      </AppProviders>
+    ),
   });
   await advanceScreenTime();
-  return app;
+  return Object.assign(app, { onRender });
 }
 
 export async function pressButton(name) {
