@@ -95,15 +95,19 @@ export function useSubmitDraft(id: string): UseMutationResult<Claim, Error, void
   return useClaimMutation(() => submitDraft(api, id));
 }
 
-export function useChangeClaimStatus(
-  id: string,
-): UseMutationResult<Claim, Error, Schemas['ClaimStatusInput']> {
-  const { api } = useServices();
-  return useClaimMutation((input) => putClaimStatus(api, id, input));
+interface ReviewInput {
+  /** Null adds the note alone. */
+  status: Schemas['ClaimStatus'] | null;
+  expectedStatus: Schemas['ClaimStatus'];
+  /** Empty for a status change without a note. */
+  note: string;
 }
 
-/** Takes the note. */
-export function useAddClaimNote(id: string): UseMutationResult<Claim, Error, string> {
+export function useReviewClaim(id: string): UseMutationResult<Claim, Error, ReviewInput> {
   const { api } = useServices();
-  return useClaimMutation((note) => addClaimNote(api, id, note));
+  return useClaimMutation(({ status, expectedStatus, note }) =>
+    status
+      ? putClaimStatus(api, id, { status, expectedStatus, note: note || undefined })
+      : addClaimNote(api, id, note),
+  );
 }
