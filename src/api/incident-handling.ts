@@ -55,9 +55,16 @@ export function postIncidentAction(
   return readData(api.POST('/incidents/{id}/actions', { params: { path: { id } }, body: input }));
 }
 
+/** Reloads the incident and its timeline. */
+export async function reloadIncident(queryClient: QueryClient, id: string): Promise<void> {
+  const filters = { queryKey: queryKeys.incident(id) };
+  // Invalidation does not restart a first load, whose response may predate the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
 /** Shows a response at once, then reloads, because a later change may have overtaken it. */
 export function cacheIncident(queryClient: QueryClient, incident: Incident): void {
-  const queryKey = queryKeys.incident(incident.id);
-  queryClient.setQueryData(queryKey, incident);
-  void queryClient.invalidateQueries({ queryKey });
+  queryClient.setQueryData(queryKeys.incident(incident.id), (cached) => cached && incident);
+  void reloadIncident(queryClient, incident.id);
 }

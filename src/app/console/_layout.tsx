@@ -11,7 +11,7 @@ export default function ConsoleLayout(): ReactNode {
       <ConsoleHeader />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={role === 'agent'}>
-          <Stack.Screen name="index" />
+          <Stack.Screen name="(queue)" />
         </Stack.Protected>
         <Stack.Protected guard={role === 'claimsHandler'}>
           <Stack.Screen name="claims" />

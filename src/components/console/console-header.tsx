@@ -14,6 +14,7 @@ import { Badge } from '../ui/badge';
 import { IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { SoundBlockedBanner, SoundTestButton } from './sound-controls';
 
 const CONNECTION_TONES = {
   connecting: 'warning',
@@ -25,6 +26,7 @@ export function ConsoleHeader(): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const fullName = useStoreState('session', ({ user }) => user?.fullName);
+  const isAgent = useStoreState('session', ({ user }) => user?.role === 'agent');
   const status = useStoreState('connection', (state) => state.status);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -37,6 +39,7 @@ export function ConsoleHeader(): ReactNode {
           {t('console.title')}
         </Text>
         <Badge tone={CONNECTION_TONES[status]} label={t(`console.connection.${status}`)} />
+        {isAgent ? <SoundTestButton /> : null}
         <Text color="white" numberOfLines={1} className="hidden max-w-60 sm:flex">
           {fullName}
         </Text>
@@ -55,6 +58,7 @@ export function ConsoleHeader(): ReactNode {
           </Text>
         </View>
       ) : null}
+      {isAgent ? <SoundBlockedBanner /> : null}
       {isSigningOut ? <SignOutSheet onClose={() => setIsSigningOut(false)} /> : null}
     </View>
   );

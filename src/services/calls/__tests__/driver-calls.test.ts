@@ -41,11 +41,11 @@ describe('Emergency flow', () => {
   });
 
   it.each([
-    ['no agent answers', {}],
-    ['the upload stalls', { 'PUT /incidents/{id}': hangRequest }],
-  ])('dials the fallback number after 20 s when %s', async (_condition, routes) => {
+    [20_000, 'no agent answers', {}],
+    [10_000, 'the upload stalls', { 'PUT /incidents/{id}': hangRequest }],
+  ])('dials the fallback number after %d ms when %s', async (delayMs, _condition, routes) => {
     const { getDevice } = await pressEmergency({ routes });
-    await advanceTime(19_999);
+    await advanceTime(delayMs - 1);
     expect(getDevice().dialedNumbers).toEqual([]);
     await advanceTime(1);
     expect(getDevice().dialedNumbers).toEqual([FALLBACK_NUMBER]);

@@ -1,1 +1,0 @@
-export { IncidentQueue as default } from '@/components/console/incident-queue';

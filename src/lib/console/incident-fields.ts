@@ -1,0 +1,22 @@
+import type { Schemas } from '@/models';
+
+import type { Coordinates } from '../geo';
+import { formatPhone } from '../phone';
+
+type IncidentSummary = Schemas['IncidentSummary'];
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+export function getCoordinates({ lat, lng }: IncidentSummary): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** The user's name, or their number if they have not entered one. */
+export function getUserLabel({ userName, userPhone }: IncidentSummary): string {
+  return userName || formatPhone(userPhone ?? '');
+}
+
+export function toCompassPoint(headingDeg: number): (typeof COMPASS_POINTS)[number] {
+  // From 337.5 degrees the index rounds up to 8, which is north again.
+  return COMPASS_POINTS[Math.round(headingDeg / 45)] ?? 'n';
+}
