@@ -17,7 +17,7 @@ const PERMISSION_TITLES = [
   LOCATION_TITLE,
   MOTION_TITLE,
   NOTIFICATIONS_TITLE,
-  ...(Platform.OS === 'android' ? ['Get help without data', 'Stay protected all day'] : []),
+  ...(Platform.OS === 'android' ? ['Get help without data', 'Keep detection running'] : []),
 ];
 
 function expectHeading(name) {
@@ -200,6 +200,15 @@ describe('interruption', () => {
     await pressButton('Not now');
     await restartApp(app);
     expectHome();
+  });
+
+  it('resumes at the same step after a 401 and a new sign-in', async () => {
+    const { services } = await signIn();
+    await pressButton('Not now');
+    act(() => services.session.handleUnauthenticated());
+    await pressButton(/Sign in again/);
+    await submitPhoneAndCode();
+    expectHeading(MOTION_TITLE);
   });
 
   it("shows a crash's emergency call button instead of the step", async () => {

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,10 @@ import { Pressable, View } from 'react-native';
 import { BLOOD_TYPES, formatBloodType } from '@/lib/blood-type';
 import type { MedicalIdFormValues } from '@/lib/validation/medical-id';
 
-import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
 const OPTION_CLASSES =
-  'min-h-12 min-w-[22%] grow flex-row items-center justify-center gap-1 rounded-control border px-1 active:opacity-70';
+  'min-h-12 grow basis-[22%] items-center justify-center rounded-control border active:opacity-70';
 
 export function BloodTypeField(): ReactNode {
   const { t } = useTranslation();
@@ -34,10 +32,14 @@ export function BloodTypeField(): ReactNode {
               aria-label={name}
               aria-checked={isSelected}
               onPress={() => field.onChange(bloodType)}
-              className={`${OPTION_CLASSES} ${isSelected ? 'border-primary bg-primary-tint' : 'border-outline'}`}
+              className={`${OPTION_CLASSES} ${isSelected ? 'border-primary bg-primary' : 'border-outline'}`}
             >
-              {isSelected ? <Icon icon={Check} color="primary" size={14} /> : null}
-              <Text weight="semibold" color={isSelected ? 'primary' : 'foreground'}>
+              <Text
+                weight="semibold"
+                color={isSelected ? 'on-primary' : 'foreground'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {bloodType ? formatBloodType(bloodType) : name}
               </Text>
             </Pressable>

@@ -71,7 +71,7 @@ export function ChipListField({ name, tone = 'muted' }: ChipListFieldProps): Rea
       <Input
         ref={ref}
         label={t(`medicalId.fields.${name}`)}
-        placeholder={t(`medicalId.form.placeholders.${name}`)}
+        placeholder={t(`medicalId.form.placeholders.${entries.length > 0 ? 'nextEntry' : name}`)}
         error={fieldState.error && t(fieldState.error.message as ParseKeys)}
         value={draft}
         onChangeText={(text) => onChange({ entries, draft: text })}

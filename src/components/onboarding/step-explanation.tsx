@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-
-const COMPACT_MAX_HEIGHT = 740;
 
 interface StepExplanationProps {
   icon: LucideIcon;
@@ -15,7 +15,7 @@ interface StepExplanationProps {
 }
 
 export function StepExplanation({ icon, title, children }: StepExplanationProps): ReactNode {
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const isCompact = useCompactLayout();
   return (
     <View className="grow items-center justify-center gap-3">
       <View className={`rounded-full bg-primary-tint ${isCompact ? 'mb-1 p-6' : 'mb-4 p-9'}`}>

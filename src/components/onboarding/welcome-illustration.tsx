@@ -7,6 +7,7 @@ import { PALETTES } from '@/lib/theme';
 // The picture is always on the dark brand colour, so it uses the dark palette in both schemes.
 const COLORS = PALETTES.dark;
 const ACCENT = COLORS['brand-accent'];
+const SUN_COLOR = PALETTES.light['warning-tint'];
 
 /** From back to front. `opacity` is that of the accent colour over the brand colour. */
 const TERRAIN_LAYERS = [
@@ -28,7 +29,8 @@ function Landscape(): ReactNode {
         </LinearGradient>
       </Defs>
       <Rect x={-1200} width={2400} height={180} fill="url(#sky)" />
-      <Circle cx={52} cy={104} r={30} fill={PALETTES.light['warning-tint']} />
+      <Circle cx={-42} cy={86} r={44} fill={SUN_COLOR} opacity={0.1} />
+      <Circle cx={-42} cy={86} r={29} fill={SUN_COLOR} />
       {TERRAIN_LAYERS.map(({ path, opacity }) => (
         <G key={path}>
           <Path d={path} fill={COLORS.brand} />
@@ -62,7 +64,12 @@ function Ambulance(): ReactNode {
       />
       <Path d="M61-42H70L80-27H61Z" fill={COLORS.brand} />
       <Path d="M0-14H99" stroke={COLORS.emergency} strokeWidth={4} />
-      <Path d="M30-41V-23M21-32H39" stroke={COLORS.emergency} strokeWidth={6} />
+      {/* A six-armed star, because the red cross is a protected emblem. */}
+      <Path
+        d="M30-42V-22M21.3-37L38.7-27M21.3-27L38.7-37"
+        stroke={COLORS.emergency}
+        strokeWidth={5}
+      />
       <Path
         d="M-8-38H-22M-8-26H-34M-8-14H-18"
         stroke={COLORS['brand-muted']}
@@ -110,10 +117,10 @@ function AlertPin(): ReactNode {
   );
 }
 
-/** An ambulance on its way to a stopped car. Fills its parent; a wider one shows more landscape. */
+/** An ambulance on its way to a stopped car. A wider parent shows more of the landscape. */
 export function WelcomeIllustration(): ReactNode {
   return (
-    <View aria-hidden className="absolute inset-0">
+    <View aria-hidden className="absolute bottom-0 h-full max-h-[400px] w-full">
       <Svg
         width="100%"
         height="100%"

@@ -25,7 +25,7 @@ const FEATURES = [
 function WelcomeHeader(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="grow bg-brand">
+    <View className="grow-[3] bg-brand">
       <View className={`flex-row flex-wrap items-center gap-2 pt-4 ${COLUMN_CLASSES}`}>
         <Icon icon={ShieldPlus} color="brand-accent" size={28} />
         <Text variant="heading" weight="bold" color="white" className="grow">
@@ -53,7 +53,10 @@ export function WelcomeScreen(): ReactNode {
       <View className="bg-brand" style={{ height: top }} />
       <ScrollView bounces={false} contentContainerClassName="grow">
         <WelcomeHeader />
-        <View className={`gap-4 pt-6 ${COLUMN_CLASSES}`} style={{ paddingBottom: bottom + 16 }}>
+        <View
+          className={`grow justify-between gap-4 pt-6 ${COLUMN_CLASSES}`}
+          style={{ paddingBottom: bottom + 16 }}
+        >
           <Text role="heading" variant="title">
             {t('onboarding.welcome.title')}
           </Text>

@@ -15,9 +15,12 @@ const BaseInput = createInput({ Root: View, Icon, Slot: Pressable, Input: TextIn
 const BaseInputField = BaseInput.Input as ComponentType<NativeInputProps>;
 
 const getInputClasses = tva({
-  base: 'min-h-14 rounded-control border bg-surface px-4 py-3 font-inter-regular text-[16px] text-foreground web:outline-primary',
+  base: 'min-h-14 rounded-control border bg-surface px-4 py-3 font-inter-regular text-[16px] text-foreground',
   variants: {
-    isInvalid: { true: 'border-error', false: 'border-outline focus:border-primary' },
+    isInvalid: {
+      true: 'border-error web:outline-error',
+      false: 'border-outline focus:border-primary web:outline-primary',
+    },
     isMultiline: { true: 'min-h-28' },
     hasTrailing: { true: 'pr-14' },
   },

@@ -15,7 +15,7 @@ const MAX_LINE_LENGTH = 100;
 export const EMPTY_CONTACT = { name: '', phone: '', relation: '' };
 
 /** Not the comma in "Warfarin 2,5 mg", and not a separator in "Nuts (peanuts, cashews)". */
-const ENTRY_SEPARATOR = /(?:[;\n]|(?<!\d),|,(?!\d))(?![^(]*\))/;
+const ENTRY_SEPARATOR = /(?:[;\r\n]|(?<!\d),|,(?!\d))(?![^(]*\))/;
 
 /** Appends the entries that are typed in `draft`, except those already listed in any case. */
 function appendDraft({ entries, draft }: { entries: string[]; draft: string }): string[] {
