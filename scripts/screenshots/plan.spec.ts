@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { getButton, runSimulatorControls } from '@test/e2e/support/actions';
 import { openPlanTab, sendInvites, submitInvite } from '@test/e2e/support/family';
 import { test } from '@test/e2e/support/fixtures';
+import { buildFamily, buildInvite } from '@test/support/plans';
 
 import { captureScreen } from './capture-screen';
 
@@ -17,10 +18,13 @@ test('Plan: purchase', async ({ openApp }) => {
   await captureScreen(driver, 'plan-none');
   await buyFamilyPlan(driver, 'Payment fails');
   await captureScreen(driver, 'plan-purchase-failed');
+  await getButton(driver, 'Cancel').click();
   await buyFamilyPlan(driver, 'Payment unavailable');
   await captureScreen(driver, 'plan-purchase-unavailable');
+  await getButton(driver, 'Cancel').click();
   await getButton(driver, 'Restore a purchase').click();
   await captureScreen(driver, 'plan-nothing-to-restore');
+  await getButton(driver, 'Close').click();
   await buyFamilyPlan(driver, 'Payment is slow');
   await expect(driver.getByText(/taking longer than usual/)).toBeVisible();
   await captureScreen(driver, 'plan-purchase-slow');
@@ -59,4 +63,23 @@ test('Plan: member', async ({ openApp }) => {
   await captureScreen(member, 'plan-member');
   await getButton(member, 'Leave this family plan').click();
   await captureScreen(member, 'plan-leave');
+});
+
+test('Plan: long name', async ({ openApp }) => {
+  const owner = await openApp('Driver');
+  const memberName = 'Nomathamsanqa Élodie van der Westhuizen-Mahlangu';
+  const sentInvites = [buildInvite({ status: 'accepted', memberName })];
+  await owner.route('**/family', (route) => route.fulfill({ json: buildFamily({ sentInvites }) }));
+  await owner.reload();
+  await openPlanTab(owner);
+  await captureScreen(owner, 'plan-long-name');
+});
+
+test('Plan: loading and error', async ({ openApp }) => {
+  const driver = await openApp('Driver');
+  const interceptedRoute = new Promise((resolve) => void driver.route('**/plans', resolve));
+  await driver.getByRole('tab', { name: 'Plan' }).click();
+  await captureScreen(driver, 'plan-loading');
+  await (await interceptedRoute).fulfill({ status: 500, json: { code: 'internalError' } });
+  await captureScreen(driver, 'plan-error');
 });

@@ -61,6 +61,7 @@ describe('owner', () => {
   it.each([
     [409, 'familyLimitReached', 'Family limit reached'],
     [400, 'selfInvite', /That's your own number/],
+    [409, 'duplicateInvite', /already invited this number/],
     [429, 'rateLimited', /too many invites for one day/],
     [503, 'smsUnavailable', /The invite is saved/],
   ])('keeps the number and gives the reason for %i %s', async (status, code, expectedText) => {

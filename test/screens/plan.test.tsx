@@ -5,6 +5,8 @@ import { buildProblem, hangRequest } from '@test/support/stub-server';
 import { FALLBACK_NUMBER } from '@test/support/test-app';
 import { screen } from '@testing-library/react-native';
 
+import { BillingError } from '@/adapters/billing';
+
 import { createFakeBilling, SLOW_PURCHASE_MS } from '../../dev/fakes/billing';
 
 const NO_PLAN = buildInactiveEntitlement('noPlan');
@@ -46,6 +48,19 @@ describe('current plan', () => {
     const expiresAt = '2027-01-02T12:00:00.000Z';
     await renderPlan({ entitlement: { ...buildInactiveEntitlement('planLapsed'), expiresAt } });
     expect(screen.getByText(/It ended on 2 January 2027/)).toBeOnTheScreen();
+  });
+
+  it('offers the renewal of a lapsed plan first', async () => {
+    const entitlement = { ...buildInactiveEntitlement('planLapsed'), planId: 'family' };
+    await renderPlan({ entitlement });
+    const [firstOffer] = screen.getAllByRole('button', { name: / plan$/ });
+    expect(firstOffer).toHaveAccessibleName('Renew the Family plan');
+  });
+
+  it('opens the claims', async () => {
+    await renderPlan({ routes: { 'GET /claims': [] } });
+    await pressButton(/Road accident claims/);
+    expect(screen.getByRole('heading', { name: 'Road accident claims' })).toBeOnTheScreen();
   });
 
   it('shows a spinner while the catalogue loads', async () => {
@@ -92,6 +107,7 @@ describe('purchase', () => {
   it('blocks a second purchase during the first', async () => {
     await renderWithFakeBilling({ purchaseOutcome: 'slowSuccess' });
     await buyFamilyPlan();
+    await pressButton('Close');
     expect(screen.getByRole('button', { name: 'Get the Individual plan' })).toBeDisabled();
   });
 
@@ -99,6 +115,23 @@ describe('purchase', () => {
     await renderWithFakeBilling({ purchaseOutcome: 'paymentFailed' });
     await buyFamilyPlan();
     expect(screen.getByText(/you haven't been charged/)).toBeOnTheScreen();
+  });
+
+  it('reports a failure that arrives after the sheet was closed', async () => {
+    const { grantPlan } = await renderWithFakeBilling({ purchaseOutcome: 'slowSuccess' });
+    grantPlan.mockRejectedValue(new BillingError('paymentFailed', 'The card was declined'));
+    await buyFamilyPlan();
+    await pressButton('Close');
+    await advanceScreenTime(SLOW_PURCHASE_MS);
+    expect(screen.getByText(/The payment didn't go through/)).toBeOnTheScreen();
+  });
+
+  it("does not show one plan's failure for the other plan", async () => {
+    await renderWithFakeBilling({ purchaseOutcome: 'paymentFailed' });
+    await buyFamilyPlan();
+    await pressButton('Cancel');
+    await pressButton('Get the Individual plan');
+    expect(screen.queryByText(/The payment didn't go through/)).toBeNull();
   });
 
   it('takes no payment offline', async () => {
@@ -119,7 +152,7 @@ describe('purchase', () => {
   it('offers a call when there is no payment vendor', async () => {
     const { getDevice } = await renderPlan({ entitlement: NO_PLAN });
     await buyFamilyPlan();
-    await pressButton(/we'll activate your plan/);
+    await pressButton('Call 082 555 0911');
     expect(getDevice().dialedNumbers).toEqual([FALLBACK_NUMBER]);
   });
 

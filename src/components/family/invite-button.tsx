@@ -22,11 +22,15 @@ export function InviteButton(): ReactNode {
     defaultValues: { phone: '' },
   });
 
-  function closeSheet(): void {
-    setIsOpen(false);
+  function clearRequestError(): void {
     if (creation.isError) {
       creation.reset();
     }
+  }
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    clearRequestError();
   }
 
   function handleSuccess(): void {
@@ -58,6 +62,7 @@ export function InviteButton(): ReactNode {
             autoFocus
             maxLength={40}
             returnKeyType="send"
+            onChange={clearRequestError}
             onSubmitEditing={() => submitForm()}
           />
           <InviteError error={creation.error} />

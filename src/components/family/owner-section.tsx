@@ -41,11 +41,10 @@ export function OwnerSection({ family, ownsFamilyPlan }: OwnerSectionProps): Rea
           />
         ) : null}
       </ListGroup>
-      {ownsFamilyPlan ? (
-        <InviteButton />
-      ) : (
-        <Text variant="caption" color="muted">
-          {t('plan.family.planRequired')}
+      {ownsFamilyPlan ? <InviteButton /> : null}
+      {isEmpty ? null : (
+        <Text variant="caption" color="muted" className="text-center">
+          {t(ownsFamilyPlan ? 'plan.family.removalHint' : 'plan.family.planRequired')}
         </Text>
       )}
     </View>

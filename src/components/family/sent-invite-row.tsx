@@ -4,6 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatPhone } from '@/lib/phone';
@@ -14,6 +15,8 @@ import { Badge } from '../ui/badge';
 import { RemoveInviteSheet } from './remove-invite-sheet';
 
 const AGE_UPDATE_INTERVAL_MS = 60_000;
+/** At font scale 1. In a narrower window the badge would leave no room for the name. */
+const BADGE_MIN_WINDOW_WIDTH = 330;
 
 const APPEARANCE_BY_STATE = {
   entitled: { icon: User, tone: 'primary' },
@@ -44,17 +47,22 @@ export function SentInviteRow(props: SentInviteRowProps): ReactNode {
   const state = getRowState(props);
   const { icon, tone } = APPEARANCE_BY_STATE[state];
   const name = memberName || formatPhone(phone);
+  const detail = memberName ? formatPhone(phone) : t('plan.family.age', { count: ageDays });
+  const stateLabel = t(`plan.family.states.${state}`);
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= BADGE_MIN_WINDOW_WIDTH;
 
   return (
     <>
-      <ListRow
-        icon={icon}
-        tone={tone}
-        title={name}
-        subtitle={memberName ? formatPhone(phone) : t('plan.family.age', { count: ageDays })}
-        trailing={<Badge label={t(`plan.family.states.${state}`)} tone={tone} />}
-        onPress={() => setIsRemoving(true)}
-      />
+      <Pressable role="button" onPress={() => setIsRemoving(true)} className="active:opacity-70">
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={name}
+          subtitle={hasBadge ? detail : `${stateLabel} · ${detail}`}
+          trailing={hasBadge ? <Badge label={stateLabel} tone={tone} /> : null}
+        />
+      </Pressable>
       {isRemoving ? (
         <RemoveInviteSheet
           inviteId={id}

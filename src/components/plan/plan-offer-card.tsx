@@ -10,21 +10,22 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { BenefitList } from './benefit-list';
-import { PurchaseStatus } from './purchase-status';
 
 interface PlanOfferCardProps {
   plan: Schemas['Plan'];
   /** Shared by all cards, so that one purchase runs at a time. */
   purchase: PurchaseMutation;
+  isRenewal: boolean;
   buttonVariant: 'primary' | 'secondary';
   onSelect(): void;
 }
 
 export function PlanOfferCard(props: PlanOfferCardProps): ReactNode {
-  const { plan, purchase, buttonVariant, onSelect } = props;
+  const { plan, purchase, isRenewal, buttonVariant, onSelect } = props;
   const { t } = useTranslation();
   const name = t(`plan.names.${plan.id}`);
-  const isPurchaseTarget = purchase.variables === plan.id;
+  const isPurchasing = purchase.isPending && purchase.variables === plan.id;
+  const offerLabel = t(isRenewal ? 'plan.offers.renew' : 'plan.offers.select', { plan: name });
   return (
     <Card className="gap-4">
       <View className="flex-row gap-3">
@@ -46,12 +47,11 @@ export function PlanOfferCard(props: PlanOfferCardProps): ReactNode {
         </View>
       </View>
       <BenefitList benefits={plan.benefits} />
-      {isPurchaseTarget ? <PurchaseStatus purchase={purchase} /> : null}
       <Button
-        label={t('plan.offers.select', { plan: name })}
+        label={isPurchasing ? t('plan.offers.pending') : offerLabel}
         variant={buttonVariant}
-        isLoading={purchase.isPending && isPurchaseTarget}
-        isDisabled={purchase.isPending && !isPurchaseTarget}
+        isLoading={isPurchasing}
+        isDisabled={purchase.isPending && !isPurchasing}
         accessibilityHint={purchase.isPending ? t('plan.purchase.pending') : undefined}
         onPress={onSelect}
       />

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { usePurchasePlan } from '@/hooks/use-billing';
 import { useStoreState } from '@/hooks/use-store-state';
-import { formatRand } from '@/lib/money';
 import type { Schemas } from '@/models';
 
-import { Banner } from '../common/banner';
-import { ConfirmSheet } from '../common/confirm-sheet';
 import { SectionTitle } from '../common/list';
 import { PlanOfferCard } from './plan-offer-card';
+import { PurchaseSheet } from './purchase-sheet';
+import { RestorePurchase } from './restore-purchase';
 
 interface PlanOffersProps {
   plans: Schemas['Plan'][];
@@ -22,43 +21,54 @@ interface PlanOffersProps {
 export function PlanOffers({ plans, ownPlanId, hasMembers }: PlanOffersProps): ReactNode {
   const { t } = useTranslation();
   const purchase = usePurchasePlan();
-  const isEntitled = useStoreState('session', ({ entitlement }) => entitlement?.active);
+  const entitlement = useStoreState('session', (state) => state.entitlement);
   const [selectedPlan, setSelectedPlan] = useState<Schemas['Plan'] | null>(null);
-  const offeredPlans = plans.filter(({ id }) => id !== ownPlanId);
+  const lapsedPlanId = entitlement?.inactiveReason === 'planLapsed' ? entitlement.planId : null;
+  const offeredPlans = [
+    ...plans.filter(({ id }) => id === lapsedPlanId),
+    ...plans.filter(({ id }) => id !== lapsedPlanId && id !== ownPlanId),
+  ];
 
-  function startPurchase(planId: Schemas['PlanId']): void {
-    setSelectedPlan(null);
-    purchase.mutate(planId);
+  function openSheet(plan: Schemas['Plan']): void {
+    purchase.reset();
+    setSelectedPlan(plan);
+  }
+
+  function startPurchase(plan: Schemas['Plan']): void {
+    purchase.mutate(plan.id, {
+      onSuccess: () => setSelectedPlan(null),
+      // The user may have closed the sheet during a slow payment.
+      onError: () => setSelectedPlan(plan),
+    });
   }
 
   return (
     <View className="gap-2">
-      <SectionTitle title={t(ownPlanId ? 'plan.offers.changeTitle' : 'plan.offers.chooseTitle')} />
+      <SectionTitle
+        title={t(entitlement?.active ? 'plan.offers.changeTitle' : 'plan.offers.chooseTitle')}
+      />
       <View className="gap-3">
         {offeredPlans.map((plan) => (
           <PlanOfferCard
             key={plan.id}
             plan={plan}
             purchase={purchase}
-            buttonVariant={isEntitled ? 'secondary' : 'primary'}
-            onSelect={() => setSelectedPlan(plan)}
+            isRenewal={plan.id === lapsedPlanId}
+            buttonVariant={entitlement?.active ? 'secondary' : 'primary'}
+            onSelect={() => openSheet(plan)}
           />
         ))}
       </View>
+      <RestorePurchase />
       {selectedPlan ? (
-        <ConfirmSheet
-          title={t('plan.purchase.title', { plan: t(`plan.names.${selectedPlan.id}`) })}
-          message={t(ownPlanId ? 'plan.purchase.changeMessage' : 'plan.purchase.message')}
-          confirmLabel={t('plan.purchase.confirm', {
-            price: formatRand(selectedPlan.monthlyPriceCents),
-          })}
-          onConfirm={() => startPurchase(selectedPlan.id)}
+        <PurchaseSheet
+          plan={selectedPlan}
+          purchase={purchase}
+          replacesPlan={ownPlanId !== null}
+          affectsMembers={ownPlanId === 'family' && hasMembers}
+          onConfirm={() => startPurchase(selectedPlan)}
           onClose={() => setSelectedPlan(null)}
-        >
-          {ownPlanId === 'family' && hasMembers ? (
-            <Banner tone="warning" message={t('plan.purchase.membersWarning')} />
-          ) : null}
-        </ConfirmSheet>
+        />
       ) : null}
     </View>
   );

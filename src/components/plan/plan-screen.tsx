@@ -5,15 +5,48 @@ import { usePlans } from '@/hooks/use-billing';
 import { useFamily } from '@/hooks/use-family';
 import { useServices } from '@/hooks/use-services';
 import { useStoreState } from '@/hooks/use-store-state';
+import type { Schemas } from '@/models';
 
+import { ClaimsRow } from '../claims/claims-row';
+import { ListGroup } from '../common/list';
 import { QueryContent } from '../common/query-content';
 import { Screen } from '../common/screen';
 import { MembershipSection } from '../family/membership-section';
 import { OwnerSection } from '../family/owner-section';
 import { ReceivedInviteCard } from '../family/received-invite-card';
 import { CurrentPlanCard } from './current-plan-card';
+import { LoadFailureCard } from './load-failure-card';
 import { PlanOffers } from './plan-offers';
-import { RestorePurchase } from './restore-purchase';
+
+interface PlanSectionsProps {
+  plans: Schemas['Plan'][];
+  family: Schemas['Family'];
+  ownPlanId: Schemas['PlanId'] | null;
+  isEntitled: boolean;
+}
+
+/** The offers come last for an entitled user, and first for a user who needs a plan. */
+function PlanSections({ plans, family, ownPlanId, isEntitled }: PlanSectionsProps): ReactNode {
+  const hasMembers = family.sentInvites.some(({ status }) => status === 'accepted');
+  const offers = <PlanOffers plans={plans} ownPlanId={ownPlanId} hasMembers={hasMembers} />;
+  return (
+    <>
+      {family.receivedInvites.map((invite) =>
+        invite.status === 'accepted' ? (
+          <MembershipSection key={invite.id} invite={invite} />
+        ) : (
+          <ReceivedInviteCard key={invite.id} invite={invite} />
+        ),
+      )}
+      {isEntitled ? null : offers}
+      <OwnerSection family={family} ownsFamilyPlan={ownPlanId === 'family'} />
+      <ListGroup>
+        <ClaimsRow />
+      </ListGroup>
+      {isEntitled ? offers : null}
+    </>
+  );
+}
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,26 +71,24 @@ export function PlanScreen(): ReactNode {
         entitlement={entitlement}
         ownPlan={plans?.find(({ id }) => id === ownPlanId)}
       />
-      <QueryContent query={query}>
-        {(data) => (
-          <>
-            {data.family.receivedInvites.map((invite) =>
-              invite.status === 'accepted' ? (
-                <MembershipSection key={invite.id} invite={invite} />
-              ) : (
-                <ReceivedInviteCard key={invite.id} invite={invite} />
-              ),
-            )}
-            <OwnerSection family={data.family} ownsFamilyPlan={ownPlanId === 'family'} />
-            <PlanOffers
-              plans={data.plans}
+      {query.error && !query.data ? (
+        <>
+          <LoadFailureCard error={query.error} onRetry={query.refetch} />
+          <ListGroup>
+            <ClaimsRow />
+          </ListGroup>
+        </>
+      ) : (
+        <QueryContent query={query}>
+          {(data) => (
+            <PlanSections
+              {...data}
               ownPlanId={ownPlanId}
-              hasMembers={data.family.sentInvites.some(({ status }) => status === 'accepted')}
+              isEntitled={entitlement?.active === true}
             />
-            <RestorePurchase />
-          </>
-        )}
-      </QueryContent>
+          )}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

@@ -1,27 +1,36 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useRestorePurchase } from '@/hooks/use-billing';
+import { useErrorText } from '@/hooks/use-error-text';
 
-import { Banner, ErrorBanner } from '../common/banner';
 import { Button } from '../ui/button';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+interface ResultSheetProps {
+  title: string;
+  message: string;
+  onClose(): void;
+}
+
+function ResultSheet({ title, message, onClose }: ResultSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text color="muted">{message}</Text>
+      <Button label={t('plan.close')} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
 
 export function RestorePurchase(): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, isSuccess, data: hasActivePlan, error } = useRestorePurchase();
+  const { mutate, reset, isPending, isSuccess, data: hasActivePlan, error } = useRestorePurchase();
+  const errorText = useErrorText(error);
+  const result = hasActivePlan ? 'upToDate' : 'notFound';
   return (
-    <View className="gap-2">
-      {isSuccess ? (
-        <Banner
-          tone={hasActivePlan ? 'primary' : 'warning'}
-          icon={hasActivePlan ? CircleCheck : Info}
-          message={t(hasActivePlan ? 'plan.restore.upToDate' : 'plan.restore.notFound')}
-        />
-      ) : null}
-      <ErrorBanner error={error} />
+    <>
       <Button
         label={t('plan.restore.action')}
         variant="link"
@@ -29,6 +38,16 @@ export function RestorePurchase(): ReactNode {
         isLoading={isPending}
         onPress={mutate}
       />
-    </View>
+      {isSuccess ? (
+        <ResultSheet
+          title={t(`plan.restore.${result}.title`)}
+          message={t(`plan.restore.${result}.message`)}
+          onClose={reset}
+        />
+      ) : null}
+      {errorText ? (
+        <ResultSheet title={t('plan.restore.failedTitle')} message={errorText} onClose={reset} />
+      ) : null}
+    </>
   );
 }
