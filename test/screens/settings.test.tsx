@@ -16,7 +16,7 @@ async function selectOption(rowName, optionName) {
 }
 
 async function setPauseSwitch(isOn) {
-  fireEvent(screen.getByRole('switch', { name: 'Pause detection' }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText('Pause detection'), 'valueChange', isOn);
   await advanceScreenTime();
 }
 
@@ -73,12 +73,12 @@ it.each([
 });
 
 describe('sign-out', () => {
-  it('leaves Settings after a confirmation', async () => {
+  it('opens the welcome screen after a confirmation', async () => {
     await renderApp('/settings');
     await pressButton('Sign out');
     fireEvent.press(screen.getByLabelText('Sign out'));
     await advanceScreenTime();
-    expect(screen.queryByText('Settings')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });
 
   it('warns about an unsent incident', async () => {
@@ -120,6 +120,12 @@ describe('account deletion', () => {
   it('reports success', async () => {
     await deleteAccount({ routes: { 'DELETE /me': () => undefined } });
     expect(screen.getByText('Your account is deleted')).toBeOnTheScreen();
+  });
+
+  it('ends on the welcome screen', async () => {
+    await deleteAccount({ routes: { 'DELETE /me': () => undefined } });
+    await pressButton('Done');
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });
 
   it('reports a connection failure', async () => {
