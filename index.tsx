@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { createAndroidSensorSource } from '@/adapters/android-sensor-source';
@@ -23,14 +24,14 @@ import { createSmsSender } from '@/adapters/sms-sender';
 import { createSoundPlayer } from '@/adapters/sound-player';
 import { createSecureTokenStorage } from '@/adapters/token-storage';
 import { unavailableVoiceCall } from '@/adapters/voice-call';
-import { readAppConfig } from '@/lib/app-config';
+import { parseAppConfig } from '@/lib/app-config';
 import { createI18n } from '@/lib/i18n';
 import { Root } from '@/root';
 import { createServices } from '@/services';
 
 import { requireDeviceModule } from './modules/siyeza-device';
 
-const config = readAppConfig();
+const config = parseAppConfig(Constants.expoConfig?.extra);
 const deviceModule = requireDeviceModule();
 const { t } = createI18n();
 

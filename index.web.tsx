@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
+import Constants from 'expo-constants';
 
 import { createBrowserTokenStorage } from '@/adapters/browser-token-storage';
 import { systemClock } from '@/adapters/clock';
@@ -8,11 +9,11 @@ import { appLifecycle } from '@/adapters/lifecycle';
 import { createNetwork } from '@/adapters/network';
 import { createSoundPlayer } from '@/adapters/sound-player';
 import { unavailableVoiceCall } from '@/adapters/voice-call';
-import { readAppConfig } from '@/lib/app-config';
+import { parseAppConfig } from '@/lib/app-config';
 import { Root } from '@/root';
 import { createServices } from '@/services';
 
-const config = readAppConfig();
+const config = parseAppConfig(Constants.expoConfig?.extra);
 
 const services = createServices({
   config,

@@ -7,8 +7,10 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 
 /** The Metro configuration of both Expo project roots: the repository's and dev/. */
 module.exports = function createMetroConfig(projectRoot) {
+  // A web build compiles these in, and Metro's cache would otherwise keep an earlier build's values.
+  const cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_FALLBACK_NUMBER}`;
   return withNativeWind(
-    { ...getDefaultConfig(projectRoot), watchFolders: [ROOT_DIRECTORY] },
+    { ...getDefaultConfig(projectRoot), cacheVersion, watchFolders: [ROOT_DIRECTORY] },
     {
       input: path.join(ROOT_DIRECTORY, 'global.css'),
       configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.ts'),

@@ -4,14 +4,10 @@ import path from 'node:path';
 
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
+import { EXAMPLE_SETTINGS } from '../example-settings';
+
 export const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 export const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules', 'siyeza-device');
-
-/** The release configuration requires both, and neither reaches a native file. */
-const EXAMPLE_SETTINGS = {
-  EXPO_PUBLIC_API_URL: 'https://api.example.test',
-  EXPO_PUBLIC_FALLBACK_NUMBER: '+27825550911',
-};
 
 const SOURCE_DIRECTORIES = { '.kt': 'android/src', '.swift': 'ios' };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const appConfigSchema = z.object({
+const appConfigSchema = z.object({
   apiUrl: z
     .url({ protocol: /^https?$/, error: 'EXPO_PUBLIC_API_URL must be the URL of the server' })
     .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)(:|\/|$))/, {
@@ -14,13 +14,9 @@ export const appConfigSchema = z.object({
 
 export type AppConfig = z.infer<typeof appConfigSchema>;
 
-/** Reads the build's environment, or throws an error that names each invalid variable. */
-export function readAppConfig(): AppConfig {
-  // Expo inlines a variable only where the source spells out process.env.EXPO_PUBLIC_*.
-  const result = appConfigSchema.safeParse({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    fallbackNumber: process.env.EXPO_PUBLIC_FALLBACK_NUMBER,
-  });
+/** Throws an error that names the environment variable of each invalid value. */
+export function parseAppConfig(values: unknown): AppConfig {
+  const result = appConfigSchema.safeParse(values);
   if (!result.success) {
     throw new Error(result.error.issues.map(({ message }) => message).join('\n'));
   }

@@ -1,4 +1,4 @@
-import { appConfigSchema } from '../app-config';
+import { parseAppConfig } from '../app-config';
 
 const VALID_CONFIG = { apiUrl: 'https://api.example.co.za', fallbackNumber: '+27105550100' };
 
@@ -8,11 +8,11 @@ it.each([
   [{ fallbackNumber: undefined }, 'EXPO_PUBLIC_FALLBACK_NUMBER'],
   [{ fallbackNumber: '010 555 0100' }, 'EXPO_PUBLIC_FALLBACK_NUMBER must have the form'],
 ])('refuses %p and names the variable', (overrides, expected) => {
-  expect(() => appConfigSchema.parse({ ...VALID_CONFIG, ...overrides })).toThrow(expected);
+  expect(() => parseAppConfig({ ...VALID_CONFIG, ...overrides })).toThrow(expected);
 });
 
 it('removes a trailing slash from the API address', () => {
-  expect(appConfigSchema.parse({ ...VALID_CONFIG, apiUrl: `${VALID_CONFIG.apiUrl}/` })).toEqual(
+  expect(parseAppConfig({ ...VALID_CONFIG, apiUrl: `${VALID_CONFIG.apiUrl}/` })).toEqual(
     VALID_CONFIG,
   );
 });

@@ -1,9 +1,8 @@
-import path from 'node:path';
-
 import { expect, test as baseTest } from '@playwright/test';
 
+import { startServerProcess } from '../../../server/dev/server-process';
 import { getButton } from './actions';
-import { ROOT_DIRECTORY, startServerProcess, startStaticServer } from './servers';
+import { startStaticServer } from './local-servers';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const CONSOLE_VIEWPORT = { width: 1366, height: 800 };
@@ -14,7 +13,7 @@ const IGNORED_CONSOLE_MESSAGES = /Failed to load resource/;
 export const test = baseTest.extend({
   appServer: [
     async ({}, provide) => {
-      const appServer = await startStaticServer(path.join(ROOT_DIRECTORY, 'dev', 'dist'));
+      const appServer = await startStaticServer('dev/dist');
       await provide(appServer);
       appServer.stop();
     },
@@ -23,13 +22,12 @@ export const test = baseTest.extend({
 
   /** A dev server with fresh seed data for each test. */
   server: async ({}, provide, testInfo) => {
-    const server = await startServerProcess(['--import', 'tsx', 'dev/main.ts'], {
+    const server = await startServerProcess('server/dev/main.ts', {
       LOG_LEVEL: 'info',
-      DATABASE_PATH: ':memory:',
       UPLOAD_DIRECTORY: testInfo.outputPath('uploads'),
     });
     await provide(server);
-    server.stop();
+    await server.stopProcess('SIGKILL');
   },
 
   /**
