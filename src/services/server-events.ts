@@ -1,5 +1,6 @@
 import { readEventStream } from '@/api/event-stream';
 import { updateCachedQueue } from '@/api/incident-queue';
+import { reloadQueries } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { isStaff } from '@/lib/roles';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscription';
@@ -23,7 +24,7 @@ export function startServerEvents(context: ServiceContext, session: SessionServi
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function invalidateQuery(queryKey: string[]): void {
-    void queryClient.invalidateQueries({ queryKey });
+    void reloadQueries(queryClient, queryKey);
   }
 
   function handleHeartbeat(serverTime: string): void {

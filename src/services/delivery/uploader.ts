@@ -1,5 +1,6 @@
 import { createApiClient } from '@/api/client';
 import { putIncident } from '@/api/own-incidents';
+import { reloadQueries } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { buildUpload, type QueuedIncident } from '@/lib/incidents/queued-incident';
 import { combineSubscriptions } from '@/lib/subscription';
@@ -31,7 +32,7 @@ export function createUploader({ transport, stores, clock, queryClient }: PhoneC
         acknowledgedRevision: revision,
         hasFailedAttempt: false,
       });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.ownIncidents });
+      void reloadQueries(queryClient, queryKeys.ownIncidents);
     } else {
       updateEntry(stores.uploadQueue, id, { hasFailedAttempt: true });
     }
