@@ -71,6 +71,7 @@ module.exports = defineConfig(
       ],
     },
   },
+  { files: TEST_FILES, rules: { 'import/no-restricted-paths': 'off' } },
   // Playwright requires a fixture to destructure its first parameter, even if it uses nothing.
   { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {

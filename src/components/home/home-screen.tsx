@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useOpenIncidentId } from '@/hooks/use-own-incidents';
 import { usePhoneServices, useServices } from '@/hooks/use-services';
 import { useStoreState } from '@/hooks/use-store-state';
@@ -18,13 +18,11 @@ import { HomeLinks } from './home-links';
 import { OpenIncidentBanner } from './open-incident-banner';
 import { StatusCard } from './status-card';
 
-const COMPACT_MAX_HEIGHT = 740;
-
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { session, calls } = useServices();
   const { delivery } = usePhoneServices();
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const isCompact = useCompactLayout();
   const status = useStoreState('detection', (state) => state.status);
   const isDriving = useStoreState('detection', ({ tripReadout }) => tripReadout !== null);
   const needsSignIn = useStoreState('session', (state) => state.needsSignIn);
