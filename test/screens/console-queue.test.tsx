@@ -10,10 +10,10 @@ import { act, screen } from '@testing-library/react-native';
 const ASSIGNMENT_ROUTE = 'POST /incidents/{id}/assignment';
 
 describe('queue', () => {
-  it('shows the type, elapsed time, user, location and assignee', async () => {
+  it('shows the type, elapsed time, user, location, assignee and number', async () => {
     await renderConsole(OTHER_ASSIGNMENT);
     expect(screen.getByRole('button', { name: /Thandi/ })).toHaveTextContent(
-      /Crash.*0:00.*Thandi Mokoena.*-25.99471, 28.12634.*With Yusuf Adams/,
+      /Crash.*0:00.*Thandi Mokoena.*-25.99471, 28.12634.*With Yusuf Adams.*082 555 0101/,
     );
   });
 

@@ -7,6 +7,7 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { getCoordinates, getUserLabel } from '@/lib/console/incident-fields';
 import { getElapsedMs, isOverdue, type QueueItem } from '@/lib/console/queue';
 import { formatCoordinates, formatElapsed } from '@/lib/format';
+import { formatPhone } from '@/lib/phone';
 import type { Schemas } from '@/models';
 
 import { Badge } from '../ui/badge';
@@ -36,7 +37,8 @@ function RowStatus({ incident }: { incident: IncidentSummary }): ReactNode {
   );
 }
 
-function RowFooter({ incident, groupIndex, groupSize }: QueueItem): ReactNode {
+/** The number lets an agent match a caller on the phone line to a row. */
+function RowFooter({ incident }: { incident: IncidentSummary }): ReactNode {
   const { t } = useTranslation();
   const isHandling = useIsHandling(incident);
   const assignee = incident.agentId
@@ -53,11 +55,9 @@ function RowFooter({ incident, groupIndex, groupSize }: QueueItem): ReactNode {
       >
         {isHandling ? t('console.queue.yours') : assignee}
       </Text>
-      {groupSize > 1 ? (
-        <Text variant="caption" weight="medium" color="warning">
-          {t('console.queue.groupPosition', { position: groupIndex + 1, total: groupSize })}
-        </Text>
-      ) : null}
+      <Text variant="caption" color="muted">
+        {formatPhone(incident.userPhone ?? '')}
+      </Text>
     </View>
   );
 }
@@ -93,13 +93,20 @@ export const QueueRow = memo(function QueueRow(props: QueueRowProps): ReactNode 
         />
         <RowStatus incident={incident} />
       </View>
-      <Text weight="semibold" numberOfLines={1}>
-        {getUserLabel(incident)}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text weight="semibold" numberOfLines={1} className="flex-1">
+          {getUserLabel(incident)}
+        </Text>
+        {groupSize > 1 ? (
+          <Text variant="caption" weight="medium" color="warning">
+            {t('console.queue.groupPosition', { position: groupIndex + 1, total: groupSize })}
+          </Text>
+        ) : null}
+      </View>
       <Text variant="caption" color="muted" numberOfLines={1}>
         {incident.address ?? position}
       </Text>
-      <RowFooter incident={incident} groupIndex={groupIndex} groupSize={groupSize} />
+      <RowFooter incident={incident} />
     </Pressable>
   );
 });
