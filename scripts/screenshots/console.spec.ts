@@ -25,6 +25,7 @@ test('console: an unanswered crash', async ({ openApp, server }) => {
   await uploadWithoutPlan({ type: 'button', lat: -33.91802, lng: 18.42331 });
   await captureScreen(agent, 'console-queue');
 
+  await agent.clock.setSystemTime(Date.now() + 60_000);
   await getQueueRow(agent, 'Crash').click();
   await getButton(agent, 'Enter address').click();
   await agent.getByLabel('Address or landmark').fill('N1 northbound, before the New Road off-ramp');
@@ -58,6 +59,7 @@ test("console: another agent's incident with a late response", async ({ openApp,
   await agent.getByText('With Yusuf Adams').click();
   await captureScreen(agent, 'console-other-agent');
   await getButton(agent, 'Take over').click();
+  await captureScreen(agent, 'console-take-over');
   await getButton(agent, 'Take over incident').click();
   await uploadIncident({ ...upload, userResponse: 'ok' });
   await captureScreen(agent, 'console-late-ok');

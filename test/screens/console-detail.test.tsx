@@ -1,5 +1,5 @@
-import { INCIDENT_ID } from '@test/support/builders';
-import { OTHER_ASSIGNMENT, PROVIDER } from '@test/support/console-fixtures';
+import { buildIncident, INCIDENT_ID } from '@test/support/builders';
+import { OTHER_ASSIGNMENT, OWN_ASSIGNMENT, PROVIDER } from '@test/support/console-fixtures';
 import { advanceScreenTime, fillField, pressButton } from '@test/support/render-app';
 import { renderIncidentDetail } from '@test/support/render-console';
 import { buildProblem } from '@test/support/stub-server';
@@ -35,9 +35,35 @@ describe('facts', () => {
     expect(screen.getByText(/Ask where they are/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['shows the map inside', { lat: -25.99471, lng: 28.12634 }, 1],
+    ['shows no map outside', { lat: 51.50735, lng: -0.12776 }, 0],
+  ])('%s the map area', async (_description, coordinates, expectedCount) => {
+    await renderIncidentDetail(coordinates);
+    expect(screen.queryAllByRole('button', { name: 'Zoom in' })).toHaveLength(expectedCount);
+  });
+
   it('shows the outcome of a closed incident', async () => {
     await renderIncidentDetail(CLOSED);
     expect(screen.getByText(/Outcome: Did not answer two calls/)).toBeOnTheScreen();
+  });
+});
+
+describe('address', () => {
+  it("shows the agent's entry once it is saved", async () => {
+    const routes = {
+      'PUT /incidents/{id}/address': ({ body }) => buildIncident({ ...OWN_ASSIGNMENT, ...body }),
+    };
+    await renderIncidentDetail({}, { routes });
+    await pressButton('Enter address');
+    await fillField('Address or landmark', 'N1 north');
+    await pressButton('Save address');
+    expect(screen.getByText('N1 north')).toBeOnTheScreen();
+  });
+
+  it("cannot be entered for another agent's incident", async () => {
+    await renderIncidentDetail(OTHER_ASSIGNMENT);
+    expect(screen.queryByRole('button', { name: 'Enter address' })).toBeNull();
   });
 });
 

@@ -31,7 +31,11 @@ interface DetailLayoutProps extends Pick<ScrollColumnProps, 'onRefresh'> {
   sideColumn: ReactNode;
 }
 
-/** A fixed header above two columns that scroll separately, or one column where they do not fit. */
+/**
+ * A fixed header above two columns that scroll separately, or one column where they do not fit.
+ * A rotation or a browser's keyboard can switch layouts, which remounts the content, so keep forms
+ * outside it.
+ */
 export function DetailLayout(props: DetailLayoutProps): ReactNode {
   const { header, mainColumn, sideColumn, onRefresh } = props;
   const { width, height, fontScale } = useWindowDimensions();

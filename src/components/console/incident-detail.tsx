@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useIncidentQueue } from '@/hooks/use-incident-queue';
 import type { Schemas } from '@/models';
 
 import { QueryContent } from '../common/query-content';
+import { AddressSheet } from '../incident/address-sheet';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { ActionBar } from './action-bar';
@@ -50,6 +51,7 @@ interface DetailContentProps {
 
 function DetailContent({ incident, onRefresh }: DetailContentProps): ReactNode {
   const isHandling = useIsHandling(incident);
+  const [isEditingAddress, setIsEditingAddress] = useState(false);
   return (
     <>
       <DetailLayout
@@ -66,7 +68,10 @@ function DetailContent({ incident, onRefresh }: DetailContentProps): ReactNode {
         mainColumn={
           <>
             <DispatchCard incident={incident} />
-            <LocationPanel incident={incident} />
+            <LocationPanel
+              incident={incident}
+              onEditAddress={isHandling ? () => setIsEditingAddress(true) : undefined}
+            />
           </>
         }
         sideColumn={
@@ -78,6 +83,9 @@ function DetailContent({ incident, onRefresh }: DetailContentProps): ReactNode {
         onRefresh={onRefresh}
       />
       {isHandling ? <ActionBar incident={incident} /> : null}
+      {isEditingAddress ? (
+        <AddressSheet incident={incident} onClose={() => setIsEditingAddress(false)} />
+      ) : null}
     </>
   );
 }

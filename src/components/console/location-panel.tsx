@@ -3,20 +3,20 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClipboard } from '@/hooks/use-clipboard';
-import { useIsHandling } from '@/hooks/use-incident-handling';
 import { useServerTime } from '@/hooks/use-server-time';
 import { getCoordinates } from '@/lib/console/incident-fields';
 import { formatCoordinates } from '@/lib/format';
 import type { Coordinates } from '@/lib/geo';
+import { isInMapArea } from '@/lib/map/area';
 import type { Schemas } from '@/models';
 
 import { EmptyState } from '../common/empty-state';
-import { AddressSheet } from '../incident/address-sheet';
+import { IncidentMap } from '../map/incident-map';
 import { IconButton } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
@@ -57,11 +57,12 @@ function CopyCoordinatesButton({ coordinates }: { coordinates: Coordinates }): R
   );
 }
 
-interface LocationRowProps extends IncidentProps {
+interface LocationProps extends IncidentProps {
+  /** Set only for the assignee. */
   onEditAddress?(): void;
 }
 
-function LocationRow({ incident, onEditAddress }: LocationRowProps): ReactNode {
+function LocationRow({ incident, onEditAddress }: LocationProps): ReactNode {
   const { t } = useTranslation();
   const coordinates = getCoordinates(incident);
   const editLabel = t('console.location.editAddress');
@@ -104,17 +105,18 @@ function LocationRow({ incident, onEditAddress }: LocationRowProps): ReactNode {
   );
 }
 
-export function LocationPanel({ incident }: IncidentProps): ReactNode {
-  const isHandling = useIsHandling(incident);
-  const [isEditing, setIsEditing] = useState(false);
+export function LocationPanel({ incident, onEditAddress }: LocationProps): ReactNode {
+  const coordinates = getCoordinates(incident);
+  const hasMap = coordinates !== null && isInMapArea(coordinates);
   return (
-    <Card className="overflow-hidden p-0">
-      <LocationRow
-        incident={incident}
-        onEditAddress={isHandling ? () => setIsEditing(true) : undefined}
-      />
+    <Card className={`overflow-hidden p-0 ${hasMap ? 'grow' : ''}`}>
+      {hasMap ? (
+        <View className="min-h-56 grow">
+          <IncidentMap {...coordinates} />
+        </View>
+      ) : null}
+      <LocationRow incident={incident} onEditAddress={onEditAddress} />
       {incident.type === 'crash' ? <ImpactMetrics incident={incident} /> : null}
-      {isEditing ? <AddressSheet incident={incident} onClose={() => setIsEditing(false)} /> : null}
     </Card>
   );
 }
