@@ -1,56 +1,89 @@
 import { isConnectionError } from '@/api/api-error';
 import { queryKeys } from '@/api/query-keys';
-import { putTrip } from '@/api/trips';
+import { deleteTrip, putTrip, removeCachedTrip } from '@/api/trips';
 import { logFailure } from '@/lib/logging';
 import { combineSubscriptions, startInterval, type Unsubscribe } from '@/lib/subscription';
 import type { PendingTrip } from '@/stores/trips';
 
 import type { ServiceContext } from './context';
 
-const RETRY_INTERVAL_MS = 60_000;
+export const RETRY_INTERVAL_MS = 60_000;
 
-/** Uploads ended trips one at a time, independently of incident delivery. */
+interface UploadTask {
+  name: string;
+  run(): Promise<void>;
+}
+
+/**
+ * Uploads ended trips, and the deletions of trips that were still pending, one request at a time
+ * and independently of incident delivery.
+ */
 export function startTripUpload(context: ServiceContext): Unsubscribe {
   const { api, stores, queryClient, network, lifecycle } = context;
   let isUploading = false;
 
   async function uploadTrip({ id, ...upload }: PendingTrip): Promise<void> {
     await putTrip(api, id, upload);
-    // The list is reloaded first, so that the trip never disappears from it.
+    // The list is reloaded first, so that the trip never disappears from it. Invalidation
+    // alone would reuse a first load that started before the upload.
+    await queryClient.cancelQueries({ queryKey: queryKeys.trips });
     await queryClient.invalidateQueries({ queryKey: queryKeys.trips });
     stores.pendingTrips.setState(({ trips }) => ({
       trips: trips.filter((trip) => trip.id !== id),
     }));
   }
 
-  async function uploadPendingTrips(): Promise<void> {
-    const attemptedIds = new Set<string>();
-    // The store is read for each trip, because a deletion or a sign-out can come in between.
-    const findNextTrip = (): PendingTrip | undefined =>
-      stores.pendingTrips.getState().trips.find(({ id }) => !attemptedIds.has(id));
-    for (let trip = findNextTrip(); trip; trip = findNextTrip()) {
-      attemptedIds.add(trip.id);
+  async function uploadDeletion(id: string): Promise<void> {
+    await deleteTrip(api, id);
+    removeCachedTrip(queryClient, id);
+    stores.pendingTrips.setState(({ deletedIds }) => ({
+      deletedIds: deletedIds.filter((deletedId) => deletedId !== id),
+    }));
+  }
+
+  function listTasks(): UploadTask[] {
+    const { trips, deletedIds } = stores.pendingTrips.getState();
+    return [
+      ...deletedIds.map((id) => ({
+        name: `Deletion of trip ${id}`,
+        run: () => uploadDeletion(id),
+      })),
+      ...trips.map((trip) => ({ name: `Upload of trip ${trip.id}`, run: () => uploadTrip(trip) })),
+    ];
+  }
+
+  async function runTasks(): Promise<void> {
+    const attemptedNames = new Set<string>();
+    // The store is read for each task, because a deletion or a sign-out can come in between.
+    const findNextTask = (): UploadTask | undefined =>
+      listTasks().find(({ name }) => !attemptedNames.has(name));
+    for (let task = findNextTask(); task; task = findNextTask()) {
+      attemptedNames.add(task.name);
       try {
-        await uploadTrip(trip);
+        await task.run();
       } catch (error) {
         if (isConnectionError(error)) {
           return;
         }
-        logFailure(`Upload of trip ${trip.id}`, error);
+        logFailure(task.name, error);
       }
     }
   }
 
   function startUpload(): void {
-    if (!isUploading) {
+    // A change of account clears the user, which ends the active trip, and then sets the new
+    // token. An upload that started in between would carry that token.
+    const { user, needsSignIn } = stores.session.getState();
+    if (user && !needsSignIn && !isUploading) {
       isUploading = true;
-      void uploadPendingTrips().finally(() => (isUploading = false));
+      void runTasks().finally(() => (isUploading = false));
     }
   }
 
   startUpload();
   return combineSubscriptions(
     stores.pendingTrips.subscribe(startUpload),
+    stores.session.subscribe(startUpload),
     network.onReconnect(startUpload),
     lifecycle.onChange(startUpload),
     startInterval(startUpload, RETRY_INTERVAL_MS),

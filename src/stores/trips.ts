@@ -24,6 +24,8 @@ export type PendingTrip = Schemas['TripUpload'] & { id: string };
 export interface PendingTripsState {
   /** Ended trips that the server has not acknowledged, oldest first. */
   trips: PendingTrip[];
+  /** Trips deleted before that acknowledgement, until the server confirms the deletion. */
+  deletedIds: string[];
 }
 
 export function createActiveTripStore(storage: KeyValueStorage): StoreApi<ActiveTripState> {
@@ -38,6 +40,14 @@ export function createPendingTripsStore(storage: KeyValueStorage): StoreApi<Pend
   return createPersistedStore<PendingTripsState>(storage, {
     name: 'pendingTrips',
     version: 1,
-    initialState: { trips: [] },
+    initialState: { trips: [], deletedIds: [] },
   });
+}
+
+/** The server may have the trip too: its upload can be in flight, or the response lost. */
+export function deletePendingTrip(store: StoreApi<PendingTripsState>, id: string): void {
+  store.setState(({ trips, deletedIds }) => ({
+    trips: trips.filter((trip) => trip.id !== id),
+    deletedIds: [...deletedIds, id],
+  }));
 }
