@@ -80,3 +80,8 @@ it("does not overwrite another user's trip", async () => {
   await uploadTrip({ id, distanceKm: 1 }, otherDriver);
   expect((await driver.get(`/trips/${id}`)).body.distanceKm).toBe(TRIP.distanceKm);
 });
+
+it.each(['get', 'delete'])("returns 404 for a %s of another user's trip", async (method) => {
+  const { id } = await uploadTrip();
+  expect((await otherDriver[method](`/trips/${id}`)).status).toBe(404);
+});

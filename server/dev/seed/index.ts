@@ -5,6 +5,7 @@ import { seedClaims } from './claims.js';
 import { seedFamily } from './family.js';
 import { seedMedicalIds } from './medical-ids.js';
 import { seedProviders } from './providers.js';
+import { seedTrips } from './trips.js';
 
 /** Adds the test logins and their data, unless the database already has them. */
 export async function seedDatabase(services: Services, clock: Clock): Promise<void> {
@@ -15,5 +16,6 @@ export async function seedDatabase(services: Services, clock: Clock): Promise<vo
   seedFamily(services, users);
   seedMedicalIds(services, users);
   seedProviders(services);
+  seedTrips(services, clock, users);
   await seedClaims(services, clock, users);
 }
