@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Area } from '@/lib/map/area';
 import { computeBounds, projectToWorld } from '@/lib/map/projection';
-import { COUNTRY_MAX_ZOOM, listTiles, CITY_MAX_ZOOM, MIN_ZOOM } from '@/lib/map/tiles';
+import { CITY_MAX_ZOOM, COUNTRY_MAX_ZOOM, listTiles, MIN_ZOOM } from '@/lib/map/tiles';
 import type { Viewport } from '@/lib/map/viewport';
 
 import { encodeTile } from './encode-tile';

@@ -46,8 +46,12 @@ export function TileLayer({ viewport }: { viewport: Viewport }): ReactNode {
 export function MapAttribution(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="absolute bottom-0 right-0 max-w-full rounded-tl-lg bg-surface px-1.5">
-      <Text color="muted" maxFontSizeMultiplier={1.3} className="text-[9px] leading-4">
+    <View className="absolute bottom-0 right-0 max-w-full rounded-tl-lg bg-surface px-1.5 py-0.5">
+      <Text
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        className="text-right text-[9px] leading-3 tracking-tight"
+      >
         {t('map.attribution')}
       </Text>
     </View>
