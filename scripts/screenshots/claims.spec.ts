@@ -138,6 +138,15 @@ test('Claims: board', async ({ openApp, server }) => {
   await captureScreen(handler, 'claims-board');
   await getButton(handler, /Annelie/).click();
   await captureScreen(handler, 'claims-board-claim');
+  await getButton(handler, 'Start review').click();
+  const colleague = await openApp('Claims handler');
+  await getButton(colleague, /Annelie/).click();
+  await getButton(colleague, 'Start review').click();
+  await getButton(colleague, 'Move to In review').click();
+  await expect(getButton(colleague, 'Mark lodged')).toBeVisible();
+  await getButton(handler, 'Move to In review').click();
+  await captureScreen(handler, 'claims-board-stale');
+  await getButton(handler, 'View the updated claim').click();
   await getButton(handler, 'Back to the board').click();
   await handler.waitForURL(/\/claims$/);
 

@@ -23,8 +23,8 @@ export interface PhotoFiles {
   deleteCachedFile(uri: string): Promise<void>;
 }
 
-/** An A4 page at about 220 dpi: small print stays legible, for a fraction of the mobile data. */
-const MAX_EDGE_PIXELS = 2560;
+/** An A4 page at about 220 dpi. A limit on the area keeps a long screenshot legible too. */
+const MAX_PIXEL_COUNT = 5_000_000;
 const JPEG_QUALITY = 0.8;
 
 async function convertToJpeg(uri: string): Promise<string> {
@@ -32,10 +32,10 @@ async function convertToJpeg(uri: string): Promise<string> {
   let image: ImageRef | undefined;
   try {
     image = await context.renderAsync();
-    const longerEdge = image.width > image.height ? 'width' : 'height';
-    if (image[longerEdge] > MAX_EDGE_PIXELS) {
+    const scale = Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height));
+    if (scale < 1) {
       const original = image;
-      image = await context.resize({ [longerEdge]: MAX_EDGE_PIXELS }).renderAsync();
+      image = await context.resize({ width: Math.round(original.width * scale) }).renderAsync();
       original.release();
     }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;

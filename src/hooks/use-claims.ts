@@ -24,7 +24,7 @@ import {
 import { queryKeys } from '@/api/query-keys';
 import type { Schemas } from '@/models';
 
-import { useServices } from './use-services';
+import { usePhoneServices, useServices } from './use-services';
 
 type Claim = Schemas['Claim'];
 
@@ -87,12 +87,22 @@ export function useSaveDraft(
 
 export function useDeleteDraft(id: string): UseMutationResult<void, Error, void> {
   const { api } = useServices();
-  return useClaimMutation(() => deleteDraft(api, id));
+  const { documentUploads } = usePhoneServices();
+  return useClaimMutation(async () => {
+    await deleteDraft(api, id);
+    documentUploads.removeUploads(({ claimId }) => claimId === id);
+  });
 }
 
+/** Also discards the draft's failed uploads, which a submitted claim cannot take. */
 export function useSubmitDraft(id: string): UseMutationResult<Claim, Error, void> {
   const { api } = useServices();
-  return useClaimMutation(() => submitDraft(api, id));
+  const { documentUploads } = usePhoneServices();
+  return useClaimMutation(async () => {
+    const claim = await submitDraft(api, id);
+    documentUploads.removeUploads(({ claimId }) => claimId === id);
+    return claim;
+  });
 }
 
 interface ReviewInput {

@@ -18,7 +18,7 @@ export interface DraftFormState {
   control: Control<DraftValues>;
   accidentDate: string;
   hasChanges: boolean;
-  hasFieldErrors: boolean;
+  hasDateError: boolean;
   isSaving: boolean;
   saveError: Error | null;
   /** Validates the form and saves any changes. Calls `onSuccess` once the server has the draft. */
@@ -74,7 +74,7 @@ export function useDraftForm({ draft, initialInput, onSaved }: DraftFormOptions)
     control: form.control,
     accidentDate: useWatch({ control: form.control, name: 'accidentDate' }),
     hasChanges: isDirty,
-    hasFieldErrors: Object.keys(errors).length > 0,
+    hasDateError: errors.accidentDate !== undefined,
     isSaving: saving.isPending,
     saveError: saving.error,
     saveDraft: (onSuccess) => void form.handleSubmit((values) => saveValues(values, onSuccess))(),

@@ -163,6 +163,13 @@ describe('submission', () => {
     expect(screen.getByText('Call us on 082 555 0911')).toBeOnTheScreen();
   });
 
+  it('warns about a failed upload', async () => {
+    await renderDraft({}, { routes: { [UPLOAD_ROUTE]: () => buildProblem(500, 'internalError') } });
+    await pressButton('Choose photos');
+    await pressButton('Submit');
+    expect(screen.getByText("1 photo wasn't added and will be left out.")).toBeOnTheScreen();
+  });
+
   it('waits for a running upload', async () => {
     await renderDraft({}, { routes: { [UPLOAD_ROUTE]: hangRequest } });
     await pressButton('Choose photos');

@@ -44,6 +44,11 @@ describe('claimant', () => {
     expect(screen.getByText('Records requested')).toBeOnTheScreen();
   });
 
+  it('sees no upcoming status after a rejection', async () => {
+    await renderWithClaim(`/claims/${CLAIM_ID}`, { claim: buildClaim({ status: 'rejected' }) });
+    expect(screen.queryByText('Still to come')).toBeNull();
+  });
+
   it('loads a document with the token in a header, not in the URL', async () => {
     const claim = buildClaim({ documents: buildDocuments(1) });
     await renderWithClaim(`/claims/${CLAIM_ID}`, { claim });
@@ -235,7 +240,7 @@ describe('claims handler', () => {
     });
 
     it('returns to a refreshed board', async () => {
-      await pressButton('Dismiss');
+      await pressButton('View the updated claim');
       await pressButton('Back to the board');
       expect(screen.getByText('No claims')).toBeOnTheScreen();
     });

@@ -33,7 +33,7 @@ function CrashDetails({ crash }: { crash: NonNullable<Schemas['Claim']['crash']>
   return (
     <View className="gap-2">
       <SectionTitle title={t('claims.crash.title')} />
-      <Card className="flex-row flex-wrap gap-x-8 gap-y-3">
+      <Card className="flex-row flex-wrap gap-x-6 gap-y-3">
         <Detail
           label={t('claims.crash.time')}
           value={`${formatDate(occurredAt)}, ${formatTime(occurredAt)}`}

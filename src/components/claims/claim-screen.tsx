@@ -24,7 +24,7 @@ function SubmittedClaim({ claim }: { claim: Schemas['Claim'] }): ReactNode {
         <IconTile {...STATUS_STYLES[claim.status]} isLarge />
         <View className="flex-1">
           <Text role="heading" variant="title">
-            {t(`claims.statuses.${claim.status}.label`)}
+            {t(`claims.statuses.${claim.status}`)}
           </Text>
           <Text variant="caption" color="muted">
             {t('claims.accidentOn', { date: formatDate(claim.accidentDate) })}
@@ -32,8 +32,10 @@ function SubmittedClaim({ claim }: { claim: Schemas['Claim'] }): ReactNode {
         </View>
       </View>
       <ClaimTimeline title={t('claims.detail.progress')} claim={claim} />
+      {claim.status === 'rejected' ? (
+        <CallUsBanner tone="primary" message={t('claims.detail.questions')} />
+      ) : null}
       <ClaimDetails claim={claim} />
-      <CallUsBanner tone="primary" message={t('claims.detail.questions')} />
     </>
   );
 }

@@ -24,5 +24,5 @@ export const STATUS_STYLES: Record<Schemas['ClaimStatus'], { icon: LucideIcon; t
 
 export function StatusBadge({ status }: { status: Schemas['ClaimStatus'] }): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={STATUS_STYLES[status].tone} label={t(`claims.statuses.${status}.label`)} />;
+  return <Badge tone={STATUS_STYLES[status].tone} label={t(`claims.statuses.${status}`)} />;
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { buildTimelineSteps, type TimelineStep } from '@/lib/claims/timeline';
+import { groupEventsByStatus, UPCOMING_STATUSES } from '@/lib/claims/timeline';
 import { formatDate } from '@/lib/format';
 import type { Schemas } from '@/models';
 
@@ -15,7 +15,15 @@ import { Text } from '../ui/text';
 
 const MARKER_CLASSES = 'h-6 w-6 items-center justify-center rounded-full';
 
-function StepMarker({ step: { status, reachedAt } }: { step: TimelineStep }): ReactNode {
+interface Step {
+  status: Schemas['ClaimStatus'];
+  description: string;
+  /** Absent for a status that the claim has not reached. */
+  reachedAt?: string;
+  notes?: Schemas['ClaimEvent'][];
+}
+
+function StepMarker({ step: { status, reachedAt } }: { step: Step }): ReactNode {
   if (!reachedAt) {
     return <View className={`${MARKER_CLASSES} border-2 border-outline`} />;
   }
@@ -27,36 +35,36 @@ function StepMarker({ step: { status, reachedAt } }: { step: TimelineStep }): Re
   );
 }
 
-function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactNode {
+function StepRow({ step, nextStep }: { step: Step; nextStep: Step | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { status, reachedAt, notes } = step;
+  const { status, description, reachedAt, notes } = step;
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center">
         <StepMarker step={step} />
-        {isLast ? null : (
-          <View className={`w-0.5 flex-1 ${reachedAt ? 'bg-primary' : 'bg-border'}`} />
-        )}
+        {nextStep ? (
+          <View className={`w-0.5 flex-1 ${nextStep.reachedAt ? 'bg-primary' : 'bg-border'}`} />
+        ) : null}
       </View>
-      <View className={`flex-1 gap-1 ${isLast ? '' : 'pb-5'}`}>
+      <View className={`flex-1 gap-1 ${nextStep ? 'pb-5' : ''}`}>
         <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="semibold" color={reachedAt ? 'foreground' : 'muted'}>
-            {t(`claims.statuses.${status}.label`)}
+            {t(`claims.statuses.${status}`)}
           </Text>
           <Text variant="small" color="muted">
-            {reachedAt ? formatDate(reachedAt) : t('claims.detail.upcoming')}
+            {reachedAt ? formatDate(reachedAt) : t('claims.timeline.notReached')}
           </Text>
         </View>
         <Text variant="caption" color="muted">
-          {t(`claims.statuses.${status}.meaning`)}
+          {description}
         </Text>
-        {notes.map(({ id, note, createdAt }) => (
+        {notes?.map(({ id, note, createdAt }) => (
           <View key={id} className="mt-1 gap-1 rounded-control bg-muted-tint p-3">
             <Text selectable variant="caption">
               {note}
             </Text>
             <Text variant="small" color="muted">
-              {t('claims.detail.noteAuthor', { date: formatDate(createdAt) })}
+              {t('claims.timeline.noteAuthor', { date: formatDate(createdAt) })}
             </Text>
           </View>
         ))}
@@ -71,13 +79,23 @@ interface ClaimTimelineProps {
 }
 
 export function ClaimTimeline({ title, claim }: ClaimTimelineProps): ReactNode {
-  const steps = buildTimelineSteps(claim);
+  const { t } = useTranslation();
+  const steps: Step[] = [
+    ...groupEventsByStatus(claim.timeline).map((group) => ({
+      ...group,
+      description: t(`claims.timeline.reached.${group.status}`),
+    })),
+    ...UPCOMING_STATUSES[claim.status].map((status) => ({
+      status,
+      description: t(`claims.timeline.upcoming.${status}`),
+    })),
+  ];
   return (
     <View className="gap-2">
       <SectionTitle title={title} />
       <Card role="list">
-        {steps.map((step) => (
-          <StepRow key={step.status} step={step} isLast={step === steps.at(-1)} />
+        {steps.map((step, index) => (
+          <StepRow key={step.status} step={step} nextStep={steps[index + 1]} />
         ))}
       </Card>
     </View>

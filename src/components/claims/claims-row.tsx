@@ -17,7 +17,7 @@ export function ClaimsRow(): ReactNode {
       title={t('claims.title')}
       subtitle={
         latestClaim
-          ? t('claims.row.latest', { status: t(`claims.statuses.${latestClaim.status}.label`) })
+          ? t('claims.row.latest', { status: t(`claims.statuses.${latestClaim.status}`) })
           : t('claims.row.free')
       }
       onPress={() => router.navigate('/claims')}

@@ -30,7 +30,7 @@ function ClaimList({ claims }: { claims: Schemas['ClaimSummary'][] }): ReactNode
         <ListRow
           key={id}
           {...STATUS_STYLES[status]}
-          title={t(`claims.statuses.${status}.label`)}
+          title={t(`claims.statuses.${status}`)}
           subtitle={[formatDate(accidentDate), place].filter(Boolean).join(' · ')}
           onPress={() => router.navigate(`/claims/${id}`)}
         />

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteDraft } from '@/hooks/use-claims';
-import { usePhoneServices } from '@/hooks/use-services';
 
 import { ConfirmSheet } from '../common/confirm-sheet';
 import { IconButton } from '../ui/button';
@@ -15,14 +14,8 @@ interface DeleteDraftButtonProps {
 
 export function DeleteDraftButton({ claimId, onDeleted }: DeleteDraftButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { documentUploads } = usePhoneServices();
   const deletion = useDeleteDraft(claimId);
   const [isOpen, setIsOpen] = useState(false);
-
-  function handleSuccess(): void {
-    documentUploads.removeUploads((upload) => upload.claimId === claimId);
-    onDeleted();
-  }
 
   return (
     <>
@@ -38,7 +31,7 @@ export function DeleteDraftButton({ claimId, onDeleted }: DeleteDraftButtonProps
           confirmLabel={t('claims.deletion.confirm')}
           isDestructive
           mutation={deletion}
-          onConfirm={() => deletion.mutate(undefined, { onSuccess: handleSuccess })}
+          onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
           onClose={() => setIsOpen(false)}
         />
       ) : null}

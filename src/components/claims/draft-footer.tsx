@@ -27,8 +27,9 @@ export function DraftFooter({ draft, form }: DraftFooterProps): ReactNode {
 
   return (
     <>
-      {form.hasFieldErrors ? (
-        <Banner tone="error" message={t('claims.form.invalid')} />
+      {/* An invalid text field takes the focus, but the date may be scrolled out of view. */}
+      {form.hasDateError ? (
+        <Banner tone="error" message={t('claims.form.date.invalid')} />
       ) : (
         <ErrorBanner error={form.saveError} />
       )}

@@ -23,7 +23,7 @@ function ClaimCard({ claim }: { claim: Schemas['ClaimSummary'] }): ReactNode {
       onPress={() => router.navigate(`/console/claims/${claim.id}`)}
       className="rounded-card active:opacity-70"
     >
-      <Card className="gap-3 hover:border-outline">
+      <Card className="gap-3 web:hover:border-outline">
         <View className="gap-0.5">
           <Text weight="semibold">{claim.userName || t('claims.board.unnamedUser')}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>

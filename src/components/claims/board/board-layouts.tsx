@@ -29,7 +29,7 @@ function ColumnTitle({ status, isSelected = false }: ColumnTitleProps): ReactNod
         color={isSelected ? 'on-primary' : 'foreground'}
         className="shrink grow"
       >
-        {t(`claims.statuses.${status}.label`)}
+        {t(`claims.statuses.${status}`)}
       </Text>
       <Text weight="semibold" color={isSelected ? 'on-primary' : 'muted'} isTabular>
         {totalCount}
@@ -47,7 +47,7 @@ export function WideBoard(): ReactNode {
         <View
           key={status}
           role="region"
-          aria-label={t(`claims.statuses.${status}.label`)}
+          aria-label={t(`claims.statuses.${status}`)}
           className="flex-1 rounded-3xl bg-muted-tint p-2 pt-1"
         >
           <ColumnTitle status={status} />

@@ -22,9 +22,10 @@ export function ReviewActions({ claim }: { claim: Schemas['Claim'] }): ReactNode
   const [request, setRequest] = useState<ReviewRequest | null>(null);
   // Kept outside the sheet, so that a typed note survives closing it.
   const [note, setNote] = useState('');
+  const closeSheet = (): void => setRequest(null);
 
   function handleSuccess(): void {
-    setRequest(null);
+    closeSheet();
     setNote('');
   }
 
@@ -43,13 +44,14 @@ export function ReviewActions({ claim }: { claim: Schemas['Claim'] }): ReactNode
         ),
       )}
       {request ? (
-        <Sheet title={t(`claims.review.${request.action}.title`)} onClose={() => setRequest(null)}>
+        <Sheet title={t(`claims.review.${request.action}.title`)} onClose={closeSheet}>
           <ReviewForm
             {...request}
             claimId={claim.id}
             initialNote={note}
             onNoteChange={setNote}
             onSuccess={handleSuccess}
+            onClose={closeSheet}
           />
         </Sheet>
       ) : null}

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/api/api-error';
 import { useReviewClaim } from '@/hooks/use-claims';
 import { optionalNoteFormSchema, requiredNoteFormSchema } from '@/lib/validation/claim';
 import type { Schemas } from '@/models';
@@ -33,10 +34,11 @@ interface ReviewFormProps extends ReviewRequest {
   initialNote: string;
   onNoteChange(note: string): void;
   onSuccess(): void;
+  onClose(): void;
 }
 
 export function ReviewForm(props: ReviewFormProps): ReactNode {
-  const { claimId, action, expectedStatus, initialNote, onNoteChange, onSuccess } = props;
+  const { claimId, action, expectedStatus, initialNote, onNoteChange, onSuccess, onClose } = props;
   const { t } = useTranslation();
   const review = useReviewClaim(claimId);
   const status = NEXT_STATUSES[action];
@@ -62,14 +64,18 @@ export function ReviewForm(props: ReviewFormProps): ReactNode {
         multiline
       />
       <ErrorBanner error={review.error} />
-      <Button
-        label={t(`claims.review.${action}.confirm`)}
-        variant={action === 'reject' ? 'emergency' : 'primary'}
-        isLoading={review.isPending}
-        onPress={handleSubmit(({ note }) =>
-          review.mutate({ status, expectedStatus, note }, { onSuccess }),
-        )}
-      />
+      {getErrorCode(review.error) === 'staleClaimStatus' ? (
+        <Button label={t('claims.review.viewClaim')} variant="secondary" onPress={onClose} />
+      ) : (
+        <Button
+          label={t(`claims.review.${action}.confirm`)}
+          variant={action === 'reject' ? 'emergency' : 'primary'}
+          isLoading={review.isPending}
+          onPress={handleSubmit(({ note }) =>
+            review.mutate({ status, expectedStatus, note }, { onSuccess }),
+          )}
+        />
+      )}
     </>
   );
 }

@@ -14,15 +14,20 @@ export function DocumentGrid({ documents }: { documents: Schemas['ClaimDocument'
   return (
     <View className="gap-2">
       <SectionTitle title={t('claims.documents.title')} />
-      <Card className="flex-row flex-wrap gap-2">
-        {documents.length === 0 ? <Text color="muted">{t('claims.documents.none')}</Text> : null}
+      <Card className="flex-row flex-wrap p-3">
+        {documents.length === 0 ? (
+          <Text color="muted" className="p-1">
+            {t('claims.documents.none')}
+          </Text>
+        ) : null}
         {documents.map((document) => (
-          <DocumentThumbnail
-            key={document.id}
-            document={document}
-            documents={documents}
-            className="aspect-[3/4] w-[88px] md:w-28"
-          />
+          <View key={document.id} className="w-1/3 p-1 md:w-1/5">
+            <DocumentThumbnail
+              document={document}
+              documents={documents}
+              className="aspect-square"
+            />
+          </View>
         ))}
       </Card>
     </View>
