@@ -13,7 +13,7 @@ CREATE TABLE claims (
   updated_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX claims_by_user ON claims (user_id, created_at);
-CREATE INDEX claims_by_status ON claims (status, accident_date, id);
+CREATE INDEX claims_by_status ON claims (status, accident_date, id) WHERE user_id IS NOT NULL;
 
 CREATE TABLE claim_events (
   id INTEGER PRIMARY KEY,
