@@ -35,6 +35,11 @@ export function startServerEvents(context: ServiceContext, session: SessionServi
       void queryClient.invalidateQueries();
       void session.refreshAccount();
     }
+    const { entitlement } = stores.session.getState();
+    // The server sends no event when an entitlement reaches expiresAt.
+    if (entitlement?.active && entitlement.expiresAt && entitlement.expiresAt <= serverTime) {
+      void session.refreshAccount();
+    }
   }
 
   function handleEvent(event: Schemas['ServerEvent']): void {

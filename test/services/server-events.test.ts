@@ -1,4 +1,4 @@
-import { buildInactiveEntitlement, buildUser } from '@test/support/builders';
+import { buildEntitlement, buildInactiveEntitlement, buildUser } from '@test/support/builders';
 import { advanceTime, createTestApp } from '@test/support/test-app';
 
 const AGENT = { user: buildUser({ role: 'agent' }) };
@@ -36,5 +36,13 @@ it('reloads the entitlement on accountChanged', async () => {
   server.routes['GET /me/entitlement'] = buildInactiveEntitlement('planLapsed');
   server.sendEvent({ type: 'accountChanged' });
   await advanceTime();
+  expect(services.stores.session.getState().entitlement.active).toBe(false);
+});
+
+it("reloads the entitlement once the server's time passes expiresAt", async () => {
+  const entitlement = buildEntitlement({ expiresAt: new Date(Date.now() + 3000).toISOString() });
+  const { server, services } = await createTestApp({ entitlement });
+  server.routes['GET /me/entitlement'] = buildInactiveEntitlement('planLapsed');
+  await advanceTime(5000);
   expect(services.stores.session.getState().entitlement.active).toBe(false);
 });
