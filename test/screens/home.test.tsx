@@ -2,6 +2,7 @@ import { buildInactiveEntitlement, buildIncident } from '@test/support/builders'
 import { UPLOAD_ROUTE } from '@test/support/crash';
 import { advanceScreenTime, pressButton, renderApp } from '@test/support/render-app';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { PERMISSION_PRESETS } from '../../dev/simulator/permission-presets';
 
@@ -106,6 +107,12 @@ describe('banners', () => {
     });
     expect(screen.getByText('Allow location all the time')).toBeOnTheScreen();
   });
+});
+
+it('offers a skipped SMS permission on Android only', async () => {
+  await renderApp('/', { device: { permissions: PERMISSION_PRESETS['New install'] } });
+  const rows = screen.queryAllByRole('button', { name: /Allow emergency SMS/ });
+  expect(rows).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });
 
 describe('Emergency button', () => {

@@ -18,7 +18,7 @@ import { Text } from '../ui/text';
 import { StepExplanation } from './step-explanation';
 import { type StepProps, StepScreen } from './step-screen';
 
-const ICONS: Record<PermissionName, LucideIcon> = {
+export const PERMISSION_ICONS: Record<PermissionName, LucideIcon> = {
   location: MapPin,
   motion: CarFront,
   notifications: BellRing,
@@ -60,7 +60,7 @@ export function PermissionStep(props: PermissionStepProps): ReactNode {
       }}
       onSkip={isGranted ? undefined : onAdvance}
     >
-      <StepExplanation icon={ICONS[name]} title={t(`onboarding.permissions.${name}.title`)}>
+      <StepExplanation icon={PERMISSION_ICONS[name]} title={t(`onboarding.permissions.${name}.title`)}>
         <Trans
           i18nKey={`onboarding.permissions.${name}.reason`}
           values={{ alwaysOption }}
