@@ -5,13 +5,14 @@ import { expect } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
 import { getButton } from './actions';
-import { ROOT_DIRECTORY } from './servers';
 
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const PLACE = 'R21 at Olifantsfontein';
 export const INJURIES = 'A broken ankle and bruised ribs. Four weeks off work.';
 
-const SAMPLE_IMAGE = readFileSync(path.join(ROOT_DIRECTORY, 'server/dev/seed/sample-document.png'));
+const SAMPLE_IMAGE = readFileSync(
+  path.join(__dirname, '../../../server/dev/seed/sample-document.png'),
+);
 
 /** A valid PNG, padded with zeros to `sizeBytes`. */
 export function buildPhotoFile(sizeBytes = SAMPLE_IMAGE.length) {
