@@ -17,6 +17,8 @@ const TRIP = {
   incidentId: null,
 };
 
+const LONG_ROUTE = Array.from({ length: 500 }, (_, index) => ({ lat: -26, lng: 28 + index / 1e3 }));
+
 let driver, otherDriver;
 beforeEach(async () => {
   const server = await createTestServer();
@@ -46,6 +48,22 @@ it('pages through trips that have the same start time', async () => {
   const lastPage = (await driver.get('/trips').query({ cursor: firstPage.nextCursor })).body;
   const listedIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
   expect(listedIds.sort()).toEqual(trips.map(({ id }) => id).sort());
+});
+
+it('lists at most 40 points of a route', async () => {
+  await uploadTrip({ route: LONG_ROUTE });
+  expect((await driver.get('/trips')).body.items[0].route).toHaveLength(40);
+});
+
+it('lists the first and the last point of a route', async () => {
+  await uploadTrip({ route: LONG_ROUTE });
+  const [{ route }] = (await driver.get('/trips')).body.items;
+  expect([route.at(0), route.at(-1)]).toEqual([LONG_ROUTE.at(0), LONG_ROUTE.at(-1)]);
+});
+
+it('returns the whole route of a single trip', async () => {
+  const { id } = await uploadTrip({ route: LONG_ROUTE });
+  expect((await driver.get(`/trips/${id}`)).body.route).toEqual(LONG_ROUTE);
 });
 
 it('refuses a trip that ends before it starts', async () => {

@@ -90,6 +90,8 @@ export function useTrip(id: string): UseQueryResult<Schemas['Trip']> {
     queryKey: queryKeys.trip(id),
     queryFn: () => fetchTrip(api, id),
     initialData: () => trips?.find((trip) => trip.id === id),
+    // The server lists only the outline of a route, so that copy is stale from the start.
+    initialDataUpdatedAt: isPending ? undefined : 0,
     enabled: !isPending,
     gcTime: 0,
   });

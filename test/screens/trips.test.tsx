@@ -15,14 +15,6 @@ import { AppProviders } from '@/components/common/app-providers';
 import { IncidentMap } from '@/components/map/incident-map';
 import { LastTripRow } from '@/components/trips/last-trip-row';
 
-// Jest has no layout, so FlashList would measure its window as empty.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
-
 const TRIP_ROW = /07:11 – 07:42/;
 const OFFLINE = { isOnline: false };
 
@@ -186,6 +178,11 @@ describe('detail', () => {
     await openTrip(buildCrashTrip());
     layOutMap(/with a pin at the crash/);
     expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
+  });
+
+  it('requests the whole route of a listed trip', async () => {
+    const { server } = await openTrip();
+    expect(server.listRequests('GET /trips/{id}')).toHaveLength(1);
   });
 
   it('explains a trip with no route', async () => {

@@ -7,6 +7,7 @@ type TripRow = Omit<Trip, 'route' | 'crash'> & { route: string; crash: string | 
 /** Every method is scoped to the trips of `userId`. */
 export interface TripRepository {
   findTrip(userId: string, id: string): Trip | undefined;
+  /** Each route is reduced to an outline. */
   listTrips(userId: string, cursor?: string): Schemas['TripPage'];
   /** Does nothing if any user has a trip with `id`. */
   insertTrip(userId: string, id: string, upload: Schemas['TripUpload']): void;
@@ -14,6 +15,8 @@ export interface TripRepository {
 }
 
 const PAGE_SIZE = 20;
+/** Enough for a thumbnail. The phone downloads the first page each time the app is opened. */
+const MAX_OUTLINE_POINT_COUNT = 40;
 // A cursor is `<startedAt>_<id>` of the last trip on the previous page.
 const FIRST_PAGE_CURSOR = '9999_';
 
@@ -27,6 +30,12 @@ const SELECT_TRIP = `
 
 function toTrip(row: TripRow): Trip {
   return { ...row, route: JSON.parse(row.route), crash: JSON.parse(row.crash ?? 'null') };
+}
+
+/** Evenly spaced points of `route`, including the first and the last. */
+function toOutline(route: Trip['route']): Trip['route'] {
+  const step = Math.ceil(route.length / (MAX_OUTLINE_POINT_COUNT - 1));
+  return route.filter((_point, index) => index % step === 0 || index === route.length - 1);
 }
 
 export function createTripRepository(database: Database): TripRepository {
@@ -49,7 +58,10 @@ export function createTripRepository(database: Database): TripRepository {
     listTrips(userId, cursor = FIRST_PAGE_CURSOR) {
       const [startedAt = '', id = ''] = cursor.split('_');
       const rows = selectPage.all(userId, startedAt, id);
-      const items = rows.slice(0, PAGE_SIZE).map(toTrip);
+      const items = rows
+        .slice(0, PAGE_SIZE)
+        .map(toTrip)
+        .map((trip) => ({ ...trip, route: toOutline(trip.route) }));
       const lastTrip = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
       return { items, nextCursor: lastTrip ? `${lastTrip.startedAt}_${lastTrip.id}` : null };
     },
