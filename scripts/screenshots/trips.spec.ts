@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, runSimulatorControls, simulateCrash } from '@test/e2e/support/actions';
+import { getButton, runSimulatorControls } from '@test/e2e/support/actions';
 import { test } from '@test/e2e/support/fixtures';
 import { getTripRows, openTripsTab, simulateTrip } from '@test/e2e/support/trips';
 
@@ -14,6 +14,7 @@ test('Trips: uploaded', async ({ openApp }) => {
   await getButton(driver, 'Back').click();
   await getTripRows(driver).first().hover();
   await driver.mouse.wheel(0, 600);
+  await captureScreen(driver, 'trips-crash');
   await getTripRows(driver).filter({ hasText: 'Crash' }).click();
   await captureScreen(driver, 'trip-crash');
   await getButton(driver, 'Delete this trip').click();
@@ -30,14 +31,16 @@ test('Trips: empty and pending', async ({ openApp }) => {
   await captureScreen(member, 'trips-offline');
 
   await simulateTrip(member);
-  await runSimulatorControls(member, 'Drive', 'Skip 1 min');
-  await simulateCrash(member);
-  await runSimulatorControls(member, 'Skip 10 s');
+  await getTripRows(member).click();
+  await captureScreen(member, 'trip-pending');
+  await getButton(member, 'Back').click();
+
+  await runSimulatorControls(member, 'Drive', 'Skip 1 min', 'Crash', 'Skip 10 s', 'Skip 10 s');
   await getButton(member, "I'm OK").click();
   await getButton(member, 'Back').click();
   await runSimulatorControls(member, 'Skip 5 min');
   await expect(getTripRows(member)).toHaveCount(2);
   await captureScreen(member, 'trips-pending');
   await getTripRows(member).filter({ hasText: 'False alarm' }).click();
-  await captureScreen(member, 'trip-pending');
+  await captureScreen(member, 'trip-false-alarm');
 });

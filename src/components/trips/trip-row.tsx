@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useIsTripPending } from '@/hooks/use-trips';
 import { formatTime } from '@/lib/format';
@@ -9,9 +10,10 @@ import { getCrashOutcome } from '@/lib/trips/crash';
 import { formatDistance, formatDuration } from '@/lib/trips/format';
 import type { Schemas } from '@/models';
 
-import { ListRow } from '../common/list';
 import { Badge } from '../ui/badge';
 import { Divider } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
 import { RouteThumbnail } from './route-thumbnail';
 
 interface TripRowProps {
@@ -27,26 +29,35 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactNode {
   const isPending = useIsTripPending(trip.id);
   const outcome = getCrashOutcome(trip);
   const isCrash = outcome === 'crash';
-  const summary = `${formatDistance(t, trip)} · ${formatDuration(t, trip)}`;
   const topClasses = isFirstOfDay ? 'rounded-t-card border-t' : '';
   const bottomClasses = isLastOfDay ? 'mb-3 rounded-b-card border-b' : '';
 
   return (
     <View className={`border-x border-border bg-surface px-4 ${topClasses} ${bottomClasses}`}>
       {isFirstOfDay ? null : <Divider />}
-      <ListRow
-        title={`${formatTime(trip.startedAt)} – ${formatTime(trip.endedAt)}`}
-        subtitle={isPending ? `${summary}\n${t('trips.pending')}` : summary}
-        leading={<RouteThumbnail route={trip.route} tone={isCrash ? 'error' : 'primary'} />}
-        trailing={
-          outcome ? (
-            <View className="max-w-24">
-              <Badge label={t(`trips.outcome.${outcome}`)} tone={isCrash ? 'error' : 'muted'} />
-            </View>
-          ) : null
-        }
+      <Pressable
+        role="button"
         onPress={() => router.navigate(`/trip/${trip.id}`)}
-      />
+        className="flex-row items-center gap-3 py-3.5 active:opacity-70"
+      >
+        <RouteThumbnail route={trip.route} tone={isCrash ? 'error' : 'primary'} />
+        {/* Unlike in a ListRow, a badge that does not fit beside the text wraps below it. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
+          <View className="shrink grow">
+            <Text weight="semibold">
+              {formatTime(trip.startedAt)} – {formatTime(trip.endedAt)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatDistance(t, trip)} · {formatDuration(t, trip)}
+            </Text>
+          </View>
+          {outcome ? (
+            <Badge label={t(`trips.outcome.${outcome}`)} tone={isCrash ? 'error' : 'muted'} />
+          ) : null}
+          {isPending ? <Badge label={t('trips.pending')} tone="warning" /> : null}
+        </View>
+        <Icon icon={ChevronRight} color="muted" />
+      </Pressable>
     </View>
   );
 });

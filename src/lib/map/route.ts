@@ -9,13 +9,13 @@ import { fitViewport, projectToViewport, type Viewport } from './viewport';
 /** In layout points. */
 const PATH_TOLERANCE = 0.5;
 /** Leaves room for a pin above the route. */
-const ROUTE_PADDING = 44;
+const ROUTE_PADDING = 48;
 /** Keeps the GPS noise of a stationary trip from filling the view. */
 export const MAX_ROUTE_ZOOM = 17;
 /** Tiles blur when they are enlarged by more zoom levels than this. */
 const MAX_OVERZOOM = 0.4;
 /** For the sake of the tiles, a route shrinks by at most this many zoom levels. */
-const MAX_ZOOM_REDUCTION = 1.6;
+const MAX_ZOOM_REDUCTION = 2.2;
 
 interface RouteLayout {
   viewport: Viewport;
