@@ -35,7 +35,9 @@ test('Trips: empty and pending', async ({ openApp }) => {
   await captureScreen(member, 'trip-pending');
   await getButton(member, 'Back').click();
 
-  await runSimulatorControls(member, 'Drive', 'Skip 1 min', 'Crash', 'Skip 10 s', 'Skip 10 s');
+  await runSimulatorControls(member, 'Drive', 'Skip 1 min', 'Crash', 'Skip 10 s');
+  // Chromium reports an error if the alarm is stopped before its sound has loaded.
+  await expect(member.getByRole('timer')).toHaveText(/^(2[0-6]|1\d)/);
   await getButton(member, "I'm OK").click();
   await getButton(member, 'Back').click();
   await runSimulatorControls(member, 'Skip 5 min');
