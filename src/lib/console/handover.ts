@@ -14,8 +14,8 @@ export interface HandoverLine {
   value: string;
 }
 
-function joinParts(parts: (string | null | false)[], separator = ', '): string {
-  return parts.filter(Boolean).join(separator);
+function joinParts(parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(', ');
 }
 
 function describePosition(t: TFunction, incident: Incident): string {
@@ -68,7 +68,7 @@ function listMedicalLines(t: TFunction, medicalId: Schemas['MedicalId']): Handov
     ['medicalNotes', medicalId.notes],
     ['medicalAid', joinParts([medicalAidName, medicalAidNumber])],
     ['idNumber', idNumber && formatIdNumber(idNumber)],
-    ['contacts', joinParts(contacts, '; ')],
+    ['contacts', contacts.join('\n')],
   ] as const;
   return fields.map(([name, value]) => ({
     label: t(`console.handover.${name}`),
