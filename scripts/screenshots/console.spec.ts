@@ -25,7 +25,7 @@ test('console: an unanswered crash', async ({ openApp, server }) => {
   await uploadWithoutPlan({ type: 'button', lat: -33.91802, lng: 18.42331 });
   await captureScreen(agent, 'console-queue');
 
-  await agent.clock.setSystemTime(Date.now() + 60_000);
+  await getQueueRow(agent, 'Crash').getByText('Overdue').waitFor({ timeout: 70_000 });
   await getQueueRow(agent, 'Crash').click();
   await getButton(agent, 'Enter address').click();
   await agent.getByLabel('Address or landmark').fill('N1 northbound, before the New Road off-ramp');
