@@ -4,6 +4,7 @@ import type { Schemas } from '@/models';
 
 import { getErrorCode } from './api-error';
 import { type ApiClient, readData } from './client';
+import { reloadQueries } from './query-client';
 import { queryKeys } from './query-keys';
 
 type Incident = Schemas['Incident'];
@@ -55,16 +56,9 @@ export function postIncidentAction(
   return readData(api.POST('/incidents/{id}/actions', { params: { path: { id } }, body: input }));
 }
 
-/** Reloads the incident and its timeline. */
-export async function reloadIncident(queryClient: QueryClient, id: string): Promise<void> {
-  const filters = { queryKey: queryKeys.incident(id) };
-  // Invalidation does not restart a first load, whose response may predate the change.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
-}
-
 /** Shows a response at once, then reloads, because a later change may have overtaken it. */
 export function cacheIncident(queryClient: QueryClient, incident: Incident): void {
-  queryClient.setQueryData(queryKeys.incident(incident.id), (cached) => cached && incident);
-  void reloadIncident(queryClient, incident.id);
+  const queryKey = queryKeys.incident(incident.id);
+  queryClient.setQueryData(queryKey, (cached) => cached && incident);
+  void reloadQueries(queryClient, queryKey);
 }

@@ -15,9 +15,9 @@ import {
   fetchTimeline,
   postIncidentAction,
   releaseIncident,
-  reloadIncident,
   takeOverIncident,
 } from '@/api/incident-handling';
+import { reloadQueries } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import type { Schemas } from '@/models';
 
@@ -85,7 +85,7 @@ export function useAssignIncident(): IncidentMutation<string> {
   return useMutation({
     mutationFn: (id) => assignIncident(api, id),
     // After a refusal, the reload shows the agent who has the incident.
-    onSettled: (_incident, _error, id) => reloadIncident(queryClient, id),
+    onSettled: (_incident, _error, id) => reloadQueries(queryClient, queryKeys.incident(id)),
   });
 }
 
