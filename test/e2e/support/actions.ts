@@ -18,6 +18,7 @@ export async function runSimulatorControls(page, ...labels) {
   }
   if (await panel.isVisible()) {
     await getButton(panel, 'Dismiss').click();
+    await expect(panel).toBeHidden();
   }
 }
 
