@@ -261,6 +261,7 @@ paths:
     get:
       operationId: listTrips
       summary: List the caller's trips, newest first, 20 per page
+      description: Each route is reduced to at most 40 points. getTrip returns the whole route.
       x-roles: [driver, family]
       parameters: [{ $ref: '#/components/parameters/Cursor' }]
       responses:
