@@ -9,6 +9,16 @@ import { API_URL, test } from './support/production';
 const AGENT_PHONE = '083 555 0400';
 const DRIVER_PHONE = '083 555 0401';
 
+/** Stores a `tel:` link in `window.dialedUrl`. Chromium's own prompt would block the mouse. */
+function interceptDialer() {
+  navigation.addEventListener('navigate', (event) => {
+    if (event.destination.url.startsWith('tel:')) {
+      event.preventDefault();
+      window.dialedUrl = event.destination.url;
+    }
+  });
+}
+
 test('a production deployment handles an incident over the phone line and survives a restore', async ({
   page,
   request,
@@ -29,6 +39,7 @@ test('a production deployment handles an incident over the phone line and surviv
   });
 
   await test.step('the agent signs in to the console', async () => {
+    await page.addInitScript(interceptDialer);
     await page.goto(consoleUrl);
     await page.getByLabel('Mobile number').fill(AGENT_PHONE);
     await getButton(page, 'Send code').click();
@@ -58,6 +69,7 @@ test('a production deployment handles an incident over the phone line and surviv
   await test.step('the agent calls, dispatches and closes', async () => {
     await getQueueRow(page, 'Crash').click();
     await getButton(page, 'Call user').click();
+    await expect.poll(() => page.evaluate('window.dialedUrl')).toBe('tel:+27835550401');
     await getButton(page, 'Mark confirmed').click();
     await dispatchProvider(page);
     await closeIncident(page);
