@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Schemas } from '@/models';
 
 import { type ApiClient, readData } from './client';
+import { reloadQueries } from './query-client';
 import { queryKeys } from './query-keys';
 
 type IncidentSummary = Schemas['IncidentSummary'];
@@ -22,13 +23,12 @@ export async function updateCachedQueue(
   queryClient: QueryClient,
   incident: IncidentSummary,
 ): Promise<void> {
-  const filters = { queryKey: queryKeys.incidentQueue };
-  const state = queryClient.getQueryState<IncidentSummary[]>(filters.queryKey);
+  const queryKey = queryKeys.incidentQueue;
+  const state = queryClient.getQueryState<IncidentSummary[]>(queryKey);
   if (state?.data && state.status === 'success' && state.fetchStatus === 'idle') {
-    queryClient.setQueryData(filters.queryKey, replaceIncident(state.data, incident));
+    queryClient.setQueryData(queryKey, replaceIncident(state.data, incident));
     return;
   }
   // The cache is incomplete, or a response that predates the change is about to replace it.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  await reloadQueries(queryClient, queryKey);
 }
