@@ -41,6 +41,8 @@ export function createValidator(config: AppConfig, sessions: SessionService): Re
 
   return middleware({
     apiSpec: OPENAPI_PATH,
+    // The type generator has checked the file, and checking it again delays the first request.
+    validateApiSpec: false,
     validateResponses: config.shouldValidateResponses,
     validateSecurity: {
       handlers: { bearerAuth: authorizeBearer, webhookSecret: authorizeWebhook },

@@ -70,11 +70,13 @@ function describeChange(previous: IncidentRecord, incident: IncidentRecord): Inc
 export function createIntakeService(dependencies: IntakeDependencies): IntakeService {
   const { clock, incidents, users, plans, commitChanges } = dependencies;
 
+  function findActivePlanId(user: User, time: Date): IncidentRecord['planId'] {
+    const { active, planId } = plans.getEntitlement(user.id, time);
+    return active ? planId : null;
+  }
+
   function buildIncident(user: User, id: string, upload: Upload, now: Date): IncidentRecord {
     const occurredAt = toServerTime(upload.occurredAt, upload, now);
-    const entitlement = [now, occurredAt]
-      .map((time) => plans.getEntitlement(user.id, time))
-      .find(({ active }) => active);
     return {
       ...INITIAL_FIELDS,
       id,
@@ -82,7 +84,7 @@ export function createIntakeService(dependencies: IntakeDependencies): IntakeSer
       userName: user.fullName,
       userPhone: user.phone,
       type: upload.type,
-      planId: entitlement?.planId ?? null,
+      planId: findActivePlanId(user, now) ?? findActivePlanId(user, occurredAt),
       occurredAt: occurredAt.toISOString(),
       createdAt: now.toISOString(),
       countdownEndsAt: addMilliseconds(now, MAX_COUNTDOWN_MS).toISOString(),
