@@ -36,6 +36,7 @@ function createProject(platform, testMatch) {
 
 // Only the screens depend on the preset's platform, so only they run under both.
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),

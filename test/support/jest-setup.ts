@@ -8,6 +8,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   jest.useFakeTimers({
     now: new Date('2027-01-08T12:00:00Z'),
