@@ -74,7 +74,7 @@ export function ClaimDetails({ claim }: { claim: Schemas['Claim'] }): ReactNode 
         </Card>
       </View>
       {claim.crash ? <CrashDetails crash={claim.crash} /> : null}
-      <DocumentGrid documents={claim.documents} />
+      {claim.userId ? <DocumentGrid documents={claim.documents} /> : null}
     </>
   );
 }

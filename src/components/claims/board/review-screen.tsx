@@ -27,7 +27,8 @@ function ClaimantHeader({ claim }: { claim: Schemas['Claim'] }): ReactNode {
     <View className="gap-1">
       <View aria-live="polite" className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text role="heading" variant="title" className="max-w-full">
-          {claim.userName || t('claims.board.unnamedUser')}
+          {claim.userName ||
+            t(claim.userId ? 'claims.board.unnamedUser' : 'claims.board.deletedUser')}
         </Text>
         <StatusBadge status={claim.status} />
       </View>
@@ -37,7 +38,7 @@ function ClaimantHeader({ claim }: { claim: Schemas['Claim'] }): ReactNode {
             {formatPhone(claim.userPhone)}
           </Text>
         ) : null}
-        <ClaimDeadline claim={claim} />
+        {claim.userId ? <ClaimDeadline claim={claim} /> : null}
       </View>
     </View>
   );
