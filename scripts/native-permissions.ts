@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 
-import { purposes } from '../src/translations/en/device.json';
+import { device } from '../src/translations/en.json';
 
 /** What no plugin in PERMISSION_PLUGINS adds. */
 export const ANDROID_PERMISSIONS = [
@@ -28,20 +28,20 @@ export const PERMISSION_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-location',
     {
-      locationWhenInUsePermission: purposes.locationWhenInUse,
-      locationAlwaysAndWhenInUsePermission: purposes.locationAlways,
-      locationAlwaysPermission: purposes.locationAlways,
-      motionUsagePermission: purposes.motion,
+      locationWhenInUsePermission: device.purposes.locationWhenInUse,
+      locationAlwaysAndWhenInUsePermission: device.purposes.locationAlways,
+      locationAlwaysPermission: device.purposes.locationAlways,
+      motionUsagePermission: device.purposes.motion,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
       isAndroidMotionActivityEnabled: true,
     },
   ],
-  ['expo-sensors', { motionPermission: purposes.motion }],
+  ['expo-sensors', { motionPermission: device.purposes.motion }],
   [
     'expo-camera',
     {
-      cameraPermission: purposes.camera,
+      cameraPermission: device.purposes.camera,
       microphonePermission: false,
       recordAudioAndroid: false,
       barcodeScannerEnabled: false,
@@ -50,8 +50,8 @@ export const PERMISSION_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-image-picker',
     {
-      photosPermission: purposes.photos,
-      cameraPermission: purposes.camera,
+      photosPermission: device.purposes.photos,
+      cameraPermission: device.purposes.camera,
       microphonePermission: false,
     },
   ],

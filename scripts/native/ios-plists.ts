@@ -2,19 +2,19 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { InfoPlist } from 'expo/config-plugins';
 
-import { purposes } from '../../src/translations/en/device.json';
+import { device } from '../../src/translations/en.json';
 
 type Plist = Record<string, unknown>;
 
 /** `undefined` marks a key that must be absent. */
 const EXPECTED_INFO_PLIST = {
   UIBackgroundModes: ['location', 'audio'],
-  NSLocationWhenInUseUsageDescription: purposes.locationWhenInUse,
-  NSLocationAlwaysAndWhenInUseUsageDescription: purposes.locationAlways,
-  NSLocationAlwaysUsageDescription: purposes.locationAlways,
-  NSMotionUsageDescription: purposes.motion,
-  NSCameraUsageDescription: purposes.camera,
-  NSPhotoLibraryUsageDescription: purposes.photos,
+  NSLocationWhenInUseUsageDescription: device.purposes.locationWhenInUse,
+  NSLocationAlwaysAndWhenInUseUsageDescription: device.purposes.locationAlways,
+  NSLocationAlwaysUsageDescription: device.purposes.locationAlways,
+  NSMotionUsageDescription: device.purposes.motion,
+  NSCameraUsageDescription: device.purposes.camera,
+  NSPhotoLibraryUsageDescription: device.purposes.photos,
   NSMicrophoneUsageDescription: undefined,
   NSFaceIDUsageDescription: undefined,
   // With scenes, a background launch may not start React Native (docs/releasing.md).

@@ -1,6 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 
-import en from '@/translations/en';
+import en from '@/translations/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
