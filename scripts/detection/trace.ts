@@ -36,7 +36,7 @@ export function readTrace(filePath: string): Trace {
 }
 
 /** Groups the samples into one batch per second, as a SensorSource emits them. */
-export function splitIntoBatches(trace: Trace): SensorBatch[] {
+function splitIntoBatches(trace: Trace): SensorBatch[] {
   const { accelerometerRangeG } = trace;
   const batchesByTime = new Map<number, SensorBatch>();
 

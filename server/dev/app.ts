@@ -5,8 +5,8 @@ import { type App, createApp } from '../src/app.js';
 import { createProblemHandler } from '../src/http/problem.js';
 import type { DevDependencies } from './dependencies.js';
 import { createBillingRoutes } from './routes/billing.js';
-import { createPushInboxRoutes } from './routes/push.js';
 import { createCallRoutes } from './routes/calls.js';
+import { createPushInboxRoutes } from './routes/push.js';
 import { createSmsRoutes } from './routes/sms.js';
 import { seedDatabase } from './seed/index.js';
 

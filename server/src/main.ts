@@ -1,5 +1,3 @@
-import { mkdirSync } from 'node:fs';
-
 import { pino } from 'pino';
 
 import { systemClock } from './adapters/clock.js';
@@ -14,7 +12,6 @@ import { startServer } from './start-server.js';
 const env = readEnvironment(environmentSchema);
 
 process.umask(PRIVATE_FILE_UMASK);
-mkdirSync(env.UPLOAD_DIRECTORY, { recursive: true });
 
 const dependencies: Dependencies = {
   config: {

@@ -18,7 +18,7 @@ export function normalizeMobilePhone(input: string): string | null {
   return phone && /^\+27[6-8]/.test(phone) ? phone : null;
 }
 
-/** +27825550101 becomes 082 555 0101. */
+/** +27821234567 becomes 082 123 4567. */
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+27(\d{2})(\d{3})(\d{4})$/, '0$1 $2 $3');
 }

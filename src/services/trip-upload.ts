@@ -1,4 +1,5 @@
 import { isConnectionError } from '@/api/api-error';
+import { reloadQueries } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { deleteTrip, putTrip, removeCachedTrip } from '@/api/trips';
 import { logFailure } from '@/lib/logging';
@@ -24,10 +25,8 @@ export function startTripUpload(context: ServiceContext): Unsubscribe {
 
   async function uploadTrip({ id, ...upload }: PendingTrip): Promise<void> {
     await putTrip(api, id, upload);
-    // The list is reloaded first, so that the trip never disappears from it. Invalidation
-    // alone would reuse a first load that started before the upload.
-    await queryClient.cancelQueries({ queryKey: queryKeys.trips });
-    await queryClient.invalidateQueries({ queryKey: queryKeys.trips });
+    // The list is reloaded first, so that the trip never disappears from it.
+    await reloadQueries(queryClient, queryKeys.trips);
     stores.pendingTrips.setState(({ trips }) => ({
       trips: trips.filter((trip) => trip.id !== id),
     }));

@@ -13,7 +13,7 @@ import {
 } from './support/claims';
 import { test } from './support/fixtures';
 
-test('11. Claim advanced by handler: when the handler moves the claim to lodged, the user sees the new status and receives a push notification', async ({
+test('acceptance 11. Claim advanced by handler: when the handler moves the claim to lodged, the user sees the new status and receives a push notification', async ({
   openApp,
 }) => {
   const handler = await openApp('Claims handler');

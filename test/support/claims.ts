@@ -4,7 +4,7 @@ import { buildUser } from './builders';
 
 export const CLAIM_ID = 'c1a1c1a1-0000-4000-8000-000000000001';
 
-export function buildDocument() {
+function buildDocument() {
   const id = randomUUID();
   return {
     id,

@@ -11,7 +11,7 @@ import type { Caller } from './operation.js';
 import { ApiError } from './problem.js';
 
 export const OPENAPI_PATH = path.join(import.meta.dirname, '..', '..', 'openapi.yaml');
-export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 
 /** The validator attaches the matched operation as `openapi.schema`. */
 type MatchedRequest = Request & { openapi?: { schema: { 'x-roles'?: Schemas['Role'][] } } };

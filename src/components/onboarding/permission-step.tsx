@@ -60,7 +60,10 @@ export function PermissionStep(props: PermissionStepProps): ReactNode {
       }}
       onSkip={isGranted ? undefined : onAdvance}
     >
-      <StepExplanation icon={PERMISSION_ICONS[name]} title={t(`onboarding.permissions.${name}.title`)}>
+      <StepExplanation
+        icon={PERMISSION_ICONS[name]}
+        title={t(`onboarding.permissions.${name}.title`)}
+      >
         <Trans
           i18nKey={`onboarding.permissions.${name}.reason`}
           values={{ alwaysOption }}

@@ -2,7 +2,7 @@ import type { Schemas } from '@/models';
 
 import type { BatteryStatus, PermissionStatus } from '../device-status';
 
-export const LOW_BATTERY_PERCENT = 10;
+const LOW_BATTERY_PERCENT = 10;
 
 /** Why detection may not run. */
 export type DisabledReason =

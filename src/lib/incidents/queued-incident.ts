@@ -4,7 +4,7 @@ import type { Position } from '../geo';
 
 export const COUNTDOWN_MS = 30_000;
 export const RETRY_INTERVAL_MS = 10_000;
-export const SMS_DELAY_MS = 30_000;
+const SMS_DELAY_MS = 30_000;
 
 export type UserResponse = NonNullable<Schemas['UserResponse']>;
 

@@ -7,7 +7,7 @@ export const COUNTRY_MAX_ZOOM = 10;
 /** The levels above COUNTRY_MAX_ZOOM cover only the largest cities. */
 export const CITY_MAX_ZOOM = 12;
 /** In layout points. Four times the usual edge keeps the bundle to a few hundred files. */
-export const TILE_SIZE = 1024;
+const TILE_SIZE = 1024;
 /** Translucent over the land colour, so that one tile serves both colour schemes. */
 export const SEA_COLOR = '#4FA8DE';
 export const SEA_OPACITY = 1 / 3;

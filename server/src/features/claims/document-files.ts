@@ -1,4 +1,5 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** The content of claim documents. Each file is named by its document's ID. */
@@ -10,14 +11,13 @@ export interface DocumentFiles {
 }
 
 export function createDocumentFiles(uploadDirectory: string): DocumentFiles {
+  mkdirSync(uploadDirectory, { recursive: true });
   const getFilePath = (documentId: string): string => path.join(uploadDirectory, documentId);
 
   return {
     readContent: (documentId) => readFile(getFilePath(documentId)),
-    async writeContent(documentId, content) {
-      await mkdir(uploadDirectory, { recursive: true });
-      await writeFile(getFilePath(documentId), content, { flush: true });
-    },
+    writeContent: (documentId, content) =>
+      writeFile(getFilePath(documentId), content, { flush: true }),
     deleteContent: (documentId) => rm(getFilePath(documentId), { force: true }),
   };
 }

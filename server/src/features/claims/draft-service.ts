@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { isValid, parseISO } from 'date-fns';
 
 import { ApiError } from '../../http/problem.js';
+import { normalizeLine } from '../../lib/text.js';
 import type { Schemas, User } from '../../models.js';
 import type { ClaimContext } from './context.js';
 import { toSouthAfricanDate } from './deadline.js';
@@ -46,7 +47,7 @@ export function createDraftService(context: ClaimContext): DraftService {
     return {
       incidentId,
       accidentDate,
-      place: input.place.normalize().trim().replace(/\s+/g, ' '),
+      place: normalizeLine(input.place),
       injuries: input.injuries.normalize().trim(),
     };
   }
