@@ -19,10 +19,15 @@ export function BloodTypeTile({ bloodType }: { bloodType: Schemas['BloodType'] }
       aria-label={t('medicalId.card.bloodType', { name })}
       className={`items-center rounded-control px-3 py-1.5 ${TINT_CLASSES[tone]}`}
     >
-      <Text variant={bloodType ? 'heading' : 'body'} weight="bold" color={tone}>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        variant={bloodType ? 'heading' : 'body'}
+        weight="bold"
+        color={tone}
+      >
         {bloodType ? formatBloodType(bloodType) : name}
       </Text>
-      <Text variant="small" color={tone}>
+      <Text maxFontSizeMultiplier={1.3} variant="small" color={tone}>
         {t('medicalId.fields.bloodType')}
       </Text>
     </View>

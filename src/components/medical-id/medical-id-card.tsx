@@ -26,7 +26,7 @@ export function MedicalIdCard({ medicalId, onCallContact }: MedicalIdCardProps):
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" weight="bold">
+          <Text variant="heading" maxFontSizeMultiplier={1.5} weight="bold">
             {fullName || t('medicalId.card.noName')}
           </Text>
           <Text variant="caption" color="muted" selectable>

@@ -89,6 +89,7 @@ export function Button({
       <Text
         variant={size === 'large' ? 'heading' : 'body'}
         weight="semibold"
+        maxFontSizeMultiplier={1.5}
         color={color}
         className="shrink text-center"
       >

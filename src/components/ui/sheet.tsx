@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_MIN_WIDTH;
   const shapeClasses = isDialog
-    ? 'my-auto w-full max-w-lg self-center rounded-card'
+    ? 'my-auto max-h-[95%] w-full max-w-lg self-center rounded-card'
     : 'mt-auto rounded-t-card';
 
   return (
