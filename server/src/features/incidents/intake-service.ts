@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { addMilliseconds } from 'date-fns';
 
 import type { Clock } from '../../adapters/clock.js';
@@ -10,11 +11,16 @@ import type { IncidentRecord, IncidentRepository, TimelineEntry } from './reposi
 import { MAX_COUNTDOWN_MS, mergeUpload, openIncident, toServerTime } from './upload-merge.js';
 import type { CommitChanges, IncidentChange } from './writer.js';
 
-type Upload = Schemas['IncidentUpload'];
+interface UploadRequest {
+  user: User;
+  id: string;
+  upload: Schemas['IncidentUpload'];
+}
 
 /** Takes incidents from phones, by upload or SMS, as far as the agents' queue. */
 export interface IntakeService {
-  receiveUpload(user: User, id: string, upload: Upload): IncidentRecord;
+  /** Resolves after a durable commit. */
+  receiveUpload(request: UploadRequest): Promise<IncidentRecord>;
   receiveSms(body: string): void;
   /** Opens each pending incident whose countdown has ended. */
   openDueIncidents(): void;
@@ -75,7 +81,7 @@ export function createIntakeService(dependencies: IntakeDependencies): IntakeSer
     return active ? planId : null;
   }
 
-  function buildIncident(user: User, id: string, upload: Upload, now: Date): IncidentRecord {
+  function buildIncident({ user, id, upload }: UploadRequest, now: Date): IncidentRecord {
     const occurredAt = toServerTime(upload.occurredAt, upload, now);
     return {
       ...INITIAL_FIELDS,
@@ -91,22 +97,51 @@ export function createIntakeService(dependencies: IntakeDependencies): IntakeSer
     };
   }
 
-  function findOrBuildIncident(user: User, id: string, upload: Upload, now: Date): IncidentRecord {
-    const incident = incidents.findIncident(id) ?? buildIncident(user, id, upload, now);
+  /** Builds the incident if it is new. `uncommittedChanges` take precedence over the database. */
+  function getOwnIncident(
+    request: UploadRequest,
+    now: Date,
+    uncommittedChanges: IncidentChange[] = [],
+  ): IncidentRecord {
+    const { id, user } = request;
+    const incident =
+      uncommittedChanges.findLast((change) => change.incident.id === id)?.incident ??
+      incidents.findIncident(id) ??
+      buildIncident(request, now);
     if (incident.userId !== user.id) {
       throw new ApiError(403, 'forbidden', `Incident ${id} belongs to another user`);
     }
     return incident;
   }
 
+  /** Returns one result per request, so that a refused upload does not fail the others. */
+  async function commitUploads(
+    requests: readonly UploadRequest[],
+  ): Promise<(IncidentRecord | Error)[]> {
+    const now = clock.now();
+    const changes: IncidentChange[] = [];
+    const results = requests.map((request) => {
+      try {
+        const previous = getOwnIncident(request, now, changes);
+        const incident = mergeUpload(previous, request.upload, now);
+        changes.push(describeChange(previous, incident));
+        return incident;
+      } catch (error) {
+        return error as Error;
+      }
+    });
+    commitChanges(...changes);
+    return results;
+  }
+
+  // The uploads of one event loop iteration share a commit, and with it one disk sync.
+  const uploadBatcher = new DataLoader(commitUploads, {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
   return {
-    receiveUpload(user, id, upload) {
-      const now = clock.now();
-      const previous = findOrBuildIncident(user, id, upload, now);
-      const incident = mergeUpload(previous, upload, now);
-      commitChanges(describeChange(previous, incident));
-      return incident;
-    },
+    receiveUpload: (request) => uploadBatcher.load(request),
     receiveSms(body) {
       const now = clock.now();
       const sms = parseFallbackSms(body, now);
@@ -116,7 +151,7 @@ export function createIntakeService(dependencies: IntakeDependencies): IntakeSer
         const detail = 'body must contain an incident id and a known SMS token';
         throw new ApiError(422, 'unrecognizedSms', detail);
       }
-      const previous = findOrBuildIncident(user, sms.incidentId, sms.upload, now);
+      const previous = getOwnIncident({ user, id: sms.incidentId, upload: sms.upload }, now);
       const incident = { ...mergeUpload(previous, sms.upload, now), receivedBySms: true };
       commitChanges(describeChange(previous, incident));
     },

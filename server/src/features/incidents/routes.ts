@@ -9,9 +9,10 @@ export function createIncidentRoutes({ incidents, intake, handling }: Services):
 
   router.put(
     '/incidents/:id',
-    ({ params, body }: ApiRequest<'putIncident'>, response: ApiResponse<'putIncident'>) => {
+    async ({ params, body }: ApiRequest<'putIncident'>, response: ApiResponse<'putIncident'>) => {
       const { user } = response.locals;
-      response.json(toIncident(intake.receiveUpload(user, params.id, body), user));
+      const incident = await intake.receiveUpload({ user, id: params.id, upload: body });
+      response.json(toIncident(incident, user));
     },
   );
 
