@@ -1,4 +1,4 @@
-import { toSouthAfricanDate } from '@/lib/claims/deadline';
+import { toSouthAfricanDate } from '@/lib/south-african-time';
 
 import { useCurrentTime } from './use-current-time';
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/models';
 
 import { formatCoordinates } from '../format';
-import { toSouthAfricanDate } from './deadline';
+import { toSouthAfricanDate } from '../south-african-time';
 
 type Incident = Schemas['IncidentSummary'];
 

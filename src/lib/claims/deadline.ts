@@ -5,16 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date has the form 2027-01-08, which compares as text.
 
-/** South Africa has one time zone and no daylight saving. */
-const SOUTH_AFRICA_UTC_OFFSET_MS = 2 * 3_600_000;
-
 /** The calendar date of `date` in the device's time zone. */
 export function toCalendarDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
-}
-
-export function toSouthAfricanDate(timeMs: number): string {
-  return new Date(timeMs + SOUTH_AFRICA_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 /** The last day for submission, for a form that is not saved yet. The server enforces it. */

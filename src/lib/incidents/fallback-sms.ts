@@ -1,8 +1,7 @@
 import type { Position } from '../geo';
+import { toSouthAfricanDateTime } from '../south-african-time';
 import type { QueuedIncident } from './queued-incident';
 
-/** South Africa has no daylight saving time. */
-const SAST_OFFSET_MS = 2 * 3_600_000;
 const MAX_ACCURACY_M = 999_999;
 
 function describePosition(position: Position | null): string {
@@ -22,8 +21,7 @@ function describePosition(position: Position | null): string {
  */
 export function buildFallbackSms(entry: QueuedIncident): string {
   const type = entry.type === 'crash' ? 'CRASH' : 'EMERGENCY';
-  const isoTime = new Date(entry.occurredAtMs + SAST_OFFSET_MS).toISOString();
-  const time = isoTime.slice(0, 19).replace('T', ' ');
+  const time = toSouthAfricanDateTime(entry.occurredAtMs);
   return (
     `SIYEZA ${type} ${describePosition(entry.position)}, ${time} SAST. ` +
     `Ref ${entry.id} Key ${entry.smsToken}`

@@ -1,4 +1,5 @@
-import { countRemainingDays, getDeadlineDate, toSouthAfricanDate } from '../deadline';
+import { toSouthAfricanDate } from '../../south-african-time';
+import { countRemainingDays, getDeadlineDate } from '../deadline';
 
 it.each([
   ['2027-01-08T21:59:59Z', '2027-01-08'],
