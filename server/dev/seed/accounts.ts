@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import type { Clock } from '../../src/adapters/clock.js';
 import type { NewUser } from '../../src/features/users/repository.js';

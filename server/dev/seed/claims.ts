@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { Clock } from '../../src/adapters/clock.js';
 import { toSouthAfricanDate } from '../../src/features/claims/deadline.js';

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes, addSeconds, subDays } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subDays } from 'date-fns/subDays';
 
 import type { Clock } from '../../src/adapters/clock.js';
 import { toSouthAfricanDate } from '../../src/features/claims/deadline.js';

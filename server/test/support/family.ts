@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 export function postInvite(owner, phone) {
   return owner.post('/family/invites').send({ phone });

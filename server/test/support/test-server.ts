@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';

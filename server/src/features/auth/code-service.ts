@@ -1,6 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/problem.js';

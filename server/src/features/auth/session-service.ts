@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { differenceInHours, differenceInMinutes } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff } from '../../lib/roles.js';

@@ -1,5 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { addYears, format, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 // Dates in this format compare as text.
 const DATE_FORMAT = 'yyyy-MM-dd';

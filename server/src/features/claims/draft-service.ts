@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 import { ApiError } from '../../http/problem.js';
 import { normalizeLine } from '../../lib/text.js';

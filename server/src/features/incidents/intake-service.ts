@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import type { Clock } from '../../adapters/clock.js';
 import { ApiError } from '../../http/problem.js';

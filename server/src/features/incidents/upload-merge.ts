@@ -1,4 +1,5 @@
-import { addMilliseconds, min } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 
 import type { Schemas } from '../../models.js';
 import type { IncidentRecord } from './repository.js';

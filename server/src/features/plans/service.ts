@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 import type { Dependencies } from '../../dependencies.js';
 import type { Schemas } from '../../models.js';
