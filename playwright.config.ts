@@ -20,7 +20,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     locale: 'en-ZA',
     timezoneId: 'Africa/Johannesburg',
-    launchOptions: { executablePath },
+    // Without a GPU, Chromium emulates one, which is slower than drawing in software.
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

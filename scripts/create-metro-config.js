@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -9,8 +10,10 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 module.exports = function createMetroConfig(projectRoot) {
   // A web build compiles these in, and Metro's cache would otherwise keep an earlier build's values.
   const cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_FALLBACK_NUMBER}`;
+  // Metro's default is one worker on two cores.
+  const maxWorkers = Math.min(availableParallelism(), 8);
   return withNativeWind(
-    { ...getDefaultConfig(projectRoot), cacheVersion, watchFolders: [ROOT_DIRECTORY] },
+    { ...getDefaultConfig(projectRoot), cacheVersion, maxWorkers, watchFolders: [ROOT_DIRECTORY] },
     {
       input: path.join(ROOT_DIRECTORY, 'global.css'),
       configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.ts'),
