@@ -225,6 +225,12 @@ describe('claims handler', () => {
     expect(server.listRequests(STATUS_ROUTE)[0].body.expectedStatus).toBe('submitted');
   });
 
+  it("sees no deadline or further status on a deleted account's claim", async () => {
+    await renderClaim({ 'GET /claims/{id}': { ...SUBMITTED_CLAIM, userId: null, userName: null } });
+    expect(screen.getByRole('heading', { name: 'Deleted account' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Lodge by|Still to come/)).toBeNull();
+  });
+
   describe('after a change on a stale status', () => {
     beforeEach(async () => {
       const { server } = await renderClaim({

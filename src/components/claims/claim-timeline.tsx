@@ -85,7 +85,7 @@ export function ClaimTimeline({ title, claim }: ClaimTimelineProps): ReactNode {
       ...group,
       description: t(`claims.timeline.reached.${group.status}`),
     })),
-    ...UPCOMING_STATUSES[claim.status].map((status) => ({
+    ...(claim.userId ? UPCOMING_STATUSES[claim.status] : []).map((status) => ({
       status,
       description: t(`claims.timeline.upcoming.${status}`),
     })),
