@@ -13,6 +13,16 @@ export interface Position extends Coordinates {
 export const METRES_PER_DEGREE = 111_195;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export function getCoordinates({
+  lat,
+  lng,
+}: {
+  lat: number | null;
+  lng: number | null;
+}): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
 /** Equirectangular projection around `origin`: x is metres east and y is metres north. */
 export function projectToMetres(origin: Coordinates, point: Coordinates): { x: number; y: number } {
   return {

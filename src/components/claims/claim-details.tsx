@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatCoordinates, formatDate, formatTime } from '@/lib/format';
+import { getCoordinates } from '@/lib/geo';
 import type { Schemas } from '@/models';
 
 import { SectionTitle } from '../common/list';
@@ -29,7 +30,8 @@ function Detail({ label, value }: DetailProps): ReactNode {
 
 function CrashDetails({ crash }: { crash: NonNullable<Schemas['Claim']['crash']> }): ReactNode {
   const { t } = useTranslation();
-  const { occurredAt, lat, lng, speedBeforeKmh, peakG, providerName } = crash;
+  const { occurredAt, speedBeforeKmh, peakG, providerName } = crash;
+  const coordinates = getCoordinates(crash);
   return (
     <View className="gap-2">
       <SectionTitle title={t('claims.crash.title')} />
@@ -40,7 +42,7 @@ function CrashDetails({ crash }: { crash: NonNullable<Schemas['Claim']['crash']>
         />
         <Detail
           label={t('claims.crash.position')}
-          value={lat === null || lng === null ? null : formatCoordinates({ lat, lng })}
+          value={coordinates && formatCoordinates(coordinates)}
         />
         <Detail
           label={t('claims.crash.speed')}

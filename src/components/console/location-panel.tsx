@@ -9,9 +9,9 @@ import { View } from 'react-native';
 
 import { useClipboard } from '@/hooks/use-clipboard';
 import { useServerTime } from '@/hooks/use-server-time';
-import { getCoordinates } from '@/lib/console/incident-fields';
 import { formatCoordinates } from '@/lib/format';
 import type { Coordinates } from '@/lib/geo';
+import { getCoordinates } from '@/lib/geo';
 import { isInMapArea } from '@/lib/map/area';
 import type { Schemas } from '@/models';
 

@@ -4,9 +4,10 @@ import { Pressable, View } from 'react-native';
 
 import { useIsHandling } from '@/hooks/use-incident-handling';
 import { useServerTime } from '@/hooks/use-server-time';
-import { getCoordinates, getUserLabel } from '@/lib/console/incident-fields';
+import { getUserLabel } from '@/lib/console/incident-fields';
 import { getElapsedMs, isOverdue, type QueueItem } from '@/lib/console/queue';
 import { formatCoordinates, formatElapsed } from '@/lib/format';
+import { getCoordinates } from '@/lib/geo';
 import { formatPhone } from '@/lib/phone';
 import type { Schemas } from '@/models';
 

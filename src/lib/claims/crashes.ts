@@ -1,6 +1,7 @@
 import type { Schemas } from '@/models';
 
 import { formatCoordinates } from '../format';
+import { getCoordinates } from '../geo';
 import { toSouthAfricanDate } from '../south-african-time';
 
 type Incident = Schemas['IncidentSummary'];
@@ -17,8 +18,9 @@ export function listUnclaimedCrashes(
 }
 
 /** The address, else the coordinates, else an empty string. */
-export function formatCrashPlace({ address, lat, lng }: Incident): string {
-  return address ?? (lat === null || lng === null ? '' : formatCoordinates({ lat, lng }));
+export function formatCrashPlace(incident: Incident): string {
+  const coordinates = getCoordinates(incident);
+  return incident.address ?? (coordinates ? formatCoordinates(coordinates) : '');
 }
 
 /** The initial values of a new claim, which are empty without `incident`. */

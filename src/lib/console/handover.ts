@@ -3,9 +3,10 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/models';
 
 import { formatCoordinates, formatDate, formatTime } from '../format';
+import { getCoordinates } from '../geo';
 import { formatIdNumber } from '../id-number';
 import { formatPhone } from '../phone';
-import { getCoordinates, toCompassPoint } from './incident-fields';
+import { toCompassPoint } from './incident-fields';
 
 type Incident = Schemas['Incident'];
 

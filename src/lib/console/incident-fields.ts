@@ -1,15 +1,10 @@
 import type { Schemas } from '@/models';
 
-import type { Coordinates } from '../geo';
 import { formatPhone } from '../phone';
 
 type IncidentSummary = Schemas['IncidentSummary'];
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-
-export function getCoordinates({ lat, lng }: IncidentSummary): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 /** The user's name, or their number if they have not entered one. */
 export function getUserLabel({ userName, userPhone }: IncidentSummary): string {

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/models';
 
-import type { Coordinates } from '../geo';
+import { type Coordinates, getCoordinates } from '../geo';
 import { isCancelled, type QueuedIncident } from '../incidents/queued-incident';
 
 type Trip = Schemas['Trip'];
@@ -17,10 +17,7 @@ export function getCrashOutcome({ incidentId, crash }: Trip): CrashOutcome | nul
 
 /** Null for a false alarm, and for a crash with no position. */
 export function getCrashPoint({ crash }: Trip): Coordinates | null {
-  if (!crash || crash.status === 'falseAlarm' || crash.lat === null || crash.lng === null) {
-    return null;
-  }
-  return { lat: crash.lat, lng: crash.lng };
+  return crash && crash.status !== 'falseAlarm' ? getCoordinates(crash) : null;
 }
 
 /** What the upload queue knows about the crash of a trip that is not uploaded yet. */
